@@ -1,0 +1,42 @@
+import { globSync, readFileSync } from 'node:fs';
+
+import subsetFont from 'subset-font';
+
+import { BRANCHES, STEMS } from '../../src/domain/calendar/ganzhi';
+import { listIntegers, type GeneratedFile } from './generatedFile';
+
+const SOURCE_FONT_PATH =
+  'node_modules/@expo-google-fonts/noto-serif-tc/700Bold/NotoSerifTC_700Bold.ttf';
+
+/** The content fields that screens set in the serif font. */
+const TITLE_FIELDS = ['label', 'name', 'shortName'];
+
+const PRINTABLE_ASCII = String.fromCharCode(...listIntegers(0x20, 0x7e));
+
+function readContentTitles(path: string): string[] {
+  const titles: string[] = [];
+  JSON.parse(readFileSync(path, 'utf8'), (key: string, value: unknown) => {
+    if (TITLE_FIELDS.includes(key) && typeof value === 'string') titles.push(value);
+    return value;
+  });
+  return titles;
+}
+
+/** Subsets the font to ASCII, the stems and branches, all interface strings and content titles. */
+export async function generateSerifFont(): Promise<GeneratedFile> {
+  const interfacePaths = globSync('src/i18n/**/*.ts', { exclude: ['**/*.test.ts'] });
+  const texts = [
+    PRINTABLE_ASCII,
+    ...STEMS,
+    ...BRANCHES,
+    ...interfacePaths.map((path) => readFileSync(path, 'utf8')),
+    ...globSync('src/content/{zh-TW,en}/**/*.json').flatMap(readContentTitles),
+  ];
+  return {
+    // Android names an embedded font by its file and iOS by its PostScript name; the two match.
+    path: 'assets/fonts/NotoSerifTC-Bold.ttf',
+    content: await subsetFont(readFileSync(SOURCE_FONT_PATH), texts.join(''), {
+      targetFormat: 'truetype',
+    }),
+  };
+}

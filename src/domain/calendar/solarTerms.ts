@@ -1,0 +1,47 @@
+import { getItemAt } from '../arrays';
+import { getDateParts, type IsoDate } from './isoDate';
+import { SOLAR_TERM_IDS, type SolarTermId } from './solarTermIds';
+import { FIRST_SOLAR_TERM_YEAR, SOLAR_TERM_STARTS } from './solarTermStarts.generated';
+
+export interface SolarTermPeriod {
+  id: SolarTermId;
+  startDate: IsoDate;
+  /** `HH:mm` in UTC+8. Null when the computed instant is not on the published `startDate`. */
+  startTime: string | null;
+}
+
+/** `termIndex` -1 is 冬至 of the year before `year`. */
+function getPeriodByIndex(year: number, termIndex: number): SolarTermPeriod {
+  if (termIndex < 0) return getPeriodByIndex(year - 1, termIndex + SOLAR_TERM_IDS.length);
+  const start = getItemAt(getItemAt(SOLAR_TERM_STARTS, year - FIRST_SOLAR_TERM_YEAR), termIndex);
+  return {
+    id: getItemAt(SOLAR_TERM_IDS, termIndex),
+    startDate: start.slice(0, 10),
+    startTime: start.slice(11) || null,
+  };
+}
+
+/** Returns the two solar terms that start in the Gregorian month of `date`. */
+export function getSolarTermsOfMonth(date: IsoDate): [SolarTermPeriod, SolarTermPeriod] {
+  const { year, month } = getDateParts(date);
+  return [getPeriodByIndex(year, month * 2 - 2), getPeriodByIndex(year, month * 2 - 1)];
+}
+
+/** Returns the latest solar term that starts on or before `date`. */
+export function getSolarTermPeriod(date: IsoDate): SolarTermPeriod {
+  const [firstTerm, secondTerm] = getSolarTermsOfMonth(date);
+  if (date >= secondTerm.startDate) return secondTerm;
+  if (date >= firstTerm.startDate) return firstTerm;
+  const { year, month } = getDateParts(date);
+  return getPeriodByIndex(year, month * 2 - 3);
+}
+
+/** Returns the solar term that starts on `date`, or null. */
+export function findStartingSolarTerm(date: IsoDate): SolarTermId | null {
+  return getSolarTermsOfMonth(date).find((term) => term.startDate === date)?.id ?? null;
+}
+
+/** Returns the branch index (子 = 0) of the solar month that contains the term `termId`. */
+export function getSolarMonthBranchIndex(termId: SolarTermId): number {
+  return (Math.floor(SOLAR_TERM_IDS.indexOf(termId) / 2) + 1) % 12;
+}
