@@ -1,9 +1,5 @@
-import { FetusDay, Side, SixtyCycle, Taboo } from 'tyme4ts';
+import { Side, SixtyCycle, SolarDay, Taboo } from 'tyme4ts';
 
-import { ACTIVITY_IDS, ACTIVITY_NOTE_IDS } from '../../src/domain/almanac/activityIds';
-import type { FetusSpiritFixture } from '../../src/domain/almanac/daySpirits';
-import type { Direction } from '../../src/domain/almanac/directions';
-import { BRANCHES, CYCLE_LENGTH } from '../../src/domain/calendar/ganzhi';
 import { ACTIVITY_IDS_BY_NAME } from './activityIdsByName';
 import {
   formatStringArray,
@@ -11,8 +7,14 @@ import {
   listIntegers,
   type GeneratedFile,
 } from './generatedFile';
+import { ACTIVITY_IDS, ACTIVITY_NOTE_IDS } from '../../src/domain/almanac/activityIds';
+import type { FetusSpiritFixture } from '../../src/domain/almanac/daySpirits';
+import type { Direction } from '../../src/domain/almanac/directions';
+import { BRANCHES, CYCLE_LENGTH } from '../../src/domain/calendar/ganzhi';
 
 const DAYS = listIntegers(0, CYCLE_LENGTH - 1).map((index) => SixtyCycle.fromIndex(index));
+/** tyme4ts gives 胎神 only for a date, so the generator counts from a 甲子 day. */
+const JIAZI_DAY = SolarDay.fromYmd(2000, 1, 7);
 const DISPLAY_ORDER = [...ACTIVITY_IDS, ...ACTIVITY_NOTE_IDS];
 
 // prettier-ignore
@@ -63,7 +65,7 @@ ${BRANCHES.map(formatMonthRows).join('\n')}
 }
 
 function formatDaySpiritRow(day: SixtyCycle): string {
-  const fetusDay = new FetusDay(day);
+  const fetusDay = JIAZI_DAY.next(day.getIndex()).getLunarDay().getFetusDay();
   const fetusFields = [
     `stemFixture: '${getIdByName(FIXTURES_BY_NAME, fetusDay.getFetusHeavenStem())}'`,
     `branchFixture: '${getIdByName(FIXTURES_BY_NAME, fetusDay.getFetusEarthBranch())}'`,

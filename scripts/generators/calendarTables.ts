@@ -1,13 +1,13 @@
 import { LunarYear, SolarTerm, type SolarDay } from 'tyme4ts';
 
-import { createIsoDate, type IsoDate } from '../../src/domain/calendar/isoDate';
-import { MAX_YEAR, MIN_YEAR } from '../../src/domain/calendar/supportedRange';
 import {
   formatStringArray,
   GENERATED_HEADER,
   listIntegers,
   type GeneratedFile,
 } from './generatedFile';
+import { createIsoDate, type IsoDate } from '../../src/domain/calendar/isoDate';
+import { MAX_YEAR, MIN_YEAR } from '../../src/domain/calendar/supportedRange';
 
 /** One extra year at each end, for the month and solar term that span a limit of the range. */
 const YEARS = listIntegers(MIN_YEAR - 1, MAX_YEAR + 1);

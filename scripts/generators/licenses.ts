@@ -1,7 +1,7 @@
 import { globSync, readFileSync } from 'node:fs';
 
-import { dependencies } from '../../package.json';
 import type { GeneratedFile } from './generatedFile';
+import { dependencies } from '../../package.json';
 
 interface License {
   name: string;
@@ -24,7 +24,12 @@ function unwrapParagraphs(text: string): string {
   return text
     .trim()
     .split(/\r?\n\s*\n/)
-    .map((paragraph) => paragraph.replace(/-{10,}/g, '').replace(/\s+/g, ' ').trim())
+    .map((paragraph) =>
+      paragraph
+        .replace(/-{10,}/g, '')
+        .replace(/\s+/g, ' ')
+        .trim(),
+    )
     .join('\n\n');
 }
 

@@ -2,8 +2,8 @@ import { globSync, readFileSync } from 'node:fs';
 
 import subsetFont from 'subset-font';
 
-import { BRANCHES, STEMS } from '../../src/domain/calendar/ganzhi';
 import { listIntegers, type GeneratedFile } from './generatedFile';
+import { BRANCHES, STEMS } from '../../src/domain/calendar/ganzhi';
 
 const SOURCE_FONT_PATH =
   'node_modules/@expo-google-fonts/noto-serif-tc/700Bold/NotoSerifTC_700Bold.ttf';

@@ -1,4 +1,13 @@
 import { getItemAt } from '../arrays';
+import type { ActivityTermId } from './activityIds';
+import { ACTIVITY_TABLE } from './activityTable.generated';
+import { getClashAges, getClashDirection } from './clash';
+import { getDayOfficer, type DayOfficerId } from './dayOfficers';
+import type { DaySpirits } from './daySpirits';
+import { DAY_SPIRIT_TABLE } from './daySpiritTable.generated';
+import type { CardinalDirection } from './directions';
+import { getHours, type AlmanacHour } from './hours';
+import { getMarkers, type MarkerId } from './markers';
 import {
   getAnimal,
   getDayCycleIndex,
@@ -17,15 +26,6 @@ import {
   getSolarTermPeriod,
   type SolarTermPeriod,
 } from '../calendar/solarTerms';
-import type { ActivityTermId } from './activityIds';
-import { ACTIVITY_TABLE } from './activityTable.generated';
-import { getClashAges, getClashDirection } from './clash';
-import { getDayOfficer, type DayOfficerId } from './dayOfficers';
-import type { DaySpirits } from './daySpirits';
-import { DAY_SPIRIT_TABLE } from './daySpiritTable.generated';
-import type { CardinalDirection } from './directions';
-import { getHours, type AlmanacHour } from './hours';
-import { getMarkers, type MarkerId } from './markers';
 
 export interface AlmanacDay extends LunarDate, DaySpirits {
   gregorianDate: IsoDate;

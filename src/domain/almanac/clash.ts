@@ -1,6 +1,6 @@
 import { getCyclicItem, wrapIndex } from '../arrays';
-import { CYCLE_LENGTH, getYearCycleIndex } from '../calendar/ganzhi';
 import type { CardinalDirection } from './directions';
+import { CYCLE_LENGTH, getYearCycleIndex } from '../calendar/ganzhi';
 
 const MAX_CLASH_AGE = 100;
 

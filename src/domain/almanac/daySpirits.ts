@@ -1,5 +1,9 @@
 import type { Direction } from './directions';
 
+export const SPIRIT_IDS = ['fetus-spirit', 'joy-spirit', 'wealth-spirit'] as const;
+
+export type SpiritId = (typeof SPIRIT_IDS)[number];
+
 export type FetusSpiritFixture =
   | 'door'
   | 'mortar'

@@ -1,8 +1,10 @@
 import {
   getAnimal,
+  getGanzhi,
   getOppositeBranchIndex,
   getYearCycleIndex,
   type Animal,
+  type Ganzhi,
 } from '../calendar/ganzhi';
 import type { LunarMonth } from '../calendar/lunarDate';
 
@@ -11,6 +13,7 @@ const REGISTRATION_START_MONTH = 11;
 
 export interface TaiSuiYear {
   lunarYear: number;
+  ganzhiYear: Ganzhi;
   /** The year's own animal, then the opposite one. */
   animals: [Animal, Animal];
 }
@@ -19,6 +22,7 @@ function getTaiSuiYear(lunarYear: number): TaiSuiYear {
   const cycleIndex = getYearCycleIndex(lunarYear);
   return {
     lunarYear,
+    ganzhiYear: getGanzhi(cycleIndex),
     animals: [getAnimal(cycleIndex), getAnimal(getOppositeBranchIndex(cycleIndex))],
   };
 }

@@ -1,7 +1,8 @@
-import type { SolarTermId } from '../calendar/solarTermIds';
 import type { ActivityTermId } from './activityIds';
 import type { DayOfficerId } from './dayOfficers';
+import type { SpiritId } from './daySpirits';
 import type { MarkerId } from './markers';
+import type { SolarTermId } from '../calendar/solarTermIds';
 
 export type ConceptId =
   | 'favourable'
@@ -14,9 +15,7 @@ export type ConceptId =
   | 'ganzhi'
   | 'nominal-age'
   | 'leap-month'
-  | 'fetus-spirit'
-  | 'joy-spirit'
-  | 'wealth-spirit'
+  | SpiritId
   | 'tai-sui';
 
 /** Everything that has an explanation. Ids are unique across the five groups. */

@@ -1,5 +1,5 @@
-import { countDaysInMonth, createIsoDate, type IsoDate } from './isoDate';
-import { findLunarMonthSpan, toGregorianDate } from './lunarDate';
+import { countDaysInMonth, createIsoDate, getDateParts, type IsoDate } from './isoDate';
+import { findLunarMonthSpan, toGregorianDate, toLunarDate } from './lunarDate';
 import { fromMinguoYear, toMinguoYear } from './minguoYear';
 import { MAX_YEAR, MIN_YEAR } from './supportedRange';
 
@@ -16,12 +16,31 @@ export interface DateInput {
 }
 
 export type DateInputError =
-  | { field: 'year' }
-  | { field: 'month' }
-  | { field: 'day'; maxDay: number }
-  | { field: 'date' };
+  { field: 'year' } | { field: 'month' } | { field: 'day'; maxDay: number } | { field: 'date' };
 
-export type DateInputResult = { date: IsoDate; error: null } | { date: null; error: DateInputError };
+export type DateInputResult =
+  { date: IsoDate; error: null } | { date: null; error: DateInputError };
+
+export function createDateInput(date: IsoDate, calendarSystem: CalendarSystem): DateInput {
+  if (calendarSystem === 'gregorian') {
+    const { year, month, day } = getDateParts(date);
+    return {
+      calendarSystem,
+      year: `${year}`,
+      month: `${month}`,
+      day: `${day}`,
+      isLeapMonth: false,
+    };
+  }
+  const { lunarYear, lunarMonth, lunarDay, isLeapMonth } = toLunarDate(date);
+  return {
+    calendarSystem,
+    year: `${lunarYear}`,
+    month: `${lunarMonth}`,
+    day: `${lunarDay}`,
+    isLeapMonth,
+  };
+}
 
 /** Accepts full-width digits, surrounding spaces and a trailing unit such as 年. */
 function parseInteger(text: string): number | null {

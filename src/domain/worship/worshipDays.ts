@@ -1,7 +1,7 @@
+import { getWorshipEvents, type WorshipEvent } from './worshipEvents';
 import { addDays, countDaysBetween, type IsoDate } from '../calendar/isoDate';
 import { toLunarDate } from '../calendar/lunarDate';
 import { iterateDates, MAX_DATE } from '../calendar/supportedRange';
-import { getWorshipEvents, type WorshipEvent } from './worshipEvents';
 
 /** The monthly kinds that the household observes (「我家拜」). */
 export interface WorshipPreferences {

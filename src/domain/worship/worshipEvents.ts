@@ -1,7 +1,7 @@
-import type { IsoDate } from '../calendar/isoDate';
-import { iterateDates } from '../calendar/supportedRange';
 import { getRuleDay, matchesDateRule, type DateRule } from './dateRule';
 import eventRows from './events.json';
+import type { IsoDate } from '../calendar/isoDate';
+import { iterateDates } from '../calendar/supportedRange';
 
 export interface WorshipEvent {
   id: string;

@@ -1,0 +1,49 @@
+import { execFileSync } from 'node:child_process';
+
+import { defineConfig } from '@playwright/test';
+
+import { LAYOUT_VARIANTS } from './test/layout/variants';
+
+const PORT = Number(process.env.PREVIEW_PORT ?? 8099);
+
+function findChromium(): string {
+  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
+  try {
+    return execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+  } catch {
+    throw new Error('chromium is not on PATH; install it or set CHROMIUM_PATH');
+  }
+}
+
+export default defineConfig({
+  testDir: 'test/layout',
+  outputDir: `test-output/playwright-${PORT}`,
+  fullyParallel: true,
+  workers: '100%',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'dot',
+  use: {
+    baseURL: `http://localhost:${PORT}`,
+    timezoneId: 'Asia/Taipei',
+    actionTimeout: 30_000,
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    // Runs first, so that the first bundle is built once and not inside every worker's timeout.
+    { name: 'preview', testMatch: 'preview.spec.ts', timeout: 600_000, workers: 1 },
+    ...LAYOUT_VARIANTS.map((variant) => ({
+      name: variant.name,
+      testMatch: 'screens/*.spec.ts',
+      dependencies: ['preview'],
+      use: { variant, viewport: variant.viewport, colorScheme: variant.colorScheme },
+    })),
+  ],
+  webServer: {
+    command: `npm run dev -- --port ${PORT}`,
+    url: `http://localhost:${PORT}/status`,
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', BROWSER: 'none' },
+    reuseExistingServer: process.env.PREVIEW_PORT !== undefined,
+    timeout: 180_000,
+  },
+});

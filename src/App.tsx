@@ -1,0 +1,43 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { RootNavigator } from './navigation/RootNavigator';
+import type { Services } from './services/services';
+import { AppContext } from './store/appContext';
+import { startDeviceUpdates } from './store/deviceStore';
+import { createStores } from './store/stores';
+import { usePersistentStores } from './store/usePersistentStores';
+import { AppearanceProvider } from './ui/AppearanceProvider';
+
+/** Waits for the stored data, so that the first frame has the user's theme and language. */
+function LoadedApp(): ReactNode {
+  const isLoaded = usePersistentStores((statuses) => statuses.every((status) => status.isLoaded));
+  if (!isLoaded) return null;
+  return (
+    <AppearanceProvider>
+      <RootNavigator />
+    </AppearanceProvider>
+  );
+}
+
+export function App({ services }: { services: Services }): ReactNode {
+  const [context] = useState(() => ({ services, stores: createStores(services) }));
+
+  useEffect(() => {
+    for (const store of Object.values(context.stores.persistent)) {
+      void store.getState().synchronize();
+    }
+    return startDeviceUpdates(context.stores.device, context.services);
+  }, [context]);
+
+  return (
+    <AppContext value={context}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <LoadedApp />
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </AppContext>
+  );
+}

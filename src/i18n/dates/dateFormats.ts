@@ -1,0 +1,5 @@
+import { defineTranslations } from '../translations';
+import { enDateFormat } from './enDateFormat';
+import { zhTwDateFormat } from './zhTwDateFormat';
+
+export const dateFormats = defineTranslations(zhTwDateFormat, enDateFormat);

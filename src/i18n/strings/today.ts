@@ -1,0 +1,56 @@
+import { defineTranslations } from '../translations';
+
+export const todayStrings = defineTranslations(
+  {
+    today: '今天',
+    previousDay: '前一天',
+    nextDay: '後一天',
+    returnToToday: '回到今天',
+    formatTaiwanDateNotice: (date: string) => `這裡顯示台灣的日期，台灣現在是${date}。`,
+    clockErrorTitle: '手機的日期好像不對',
+    clockErrorMessage:
+      '這本農民曆只收錄 1900 到 2100 年。請到手機的設定調整日期，或自己選一天來看。',
+    chooseDate: '選一天來看',
+
+    formatCycleNames: (year: string, day: string) => `農曆・${year}・${day}`,
+    formatSolarTermDay: (term: string, dayNumber: number) => `${term} 第${dayNumber}天`,
+    formatSolarTermStart: (term: string, time: string | null) => `${term} ${time ?? ''}交節`,
+    showAll: '看全部',
+    showFewer: '收起來',
+    formatShowAllLabel: (listName: string, count: number) => `看全部${listName}，還有 ${count} 項`,
+    formatDirectionGloss: (direction: string) => `避開${direction}方`,
+    hoursTitle: '時辰吉凶',
+    now: '現在',
+    spiritsTitle: '神明方位',
+    taiSuiTitle: '犯太歲',
+    formatTaiSuiAnimals: (animals: string[]) => `屬${animals.join('、屬')}`,
+    comingLunarYear: '過年以後',
+    taiSuiNote: '有些廟還會加列其他生肖。',
+  },
+  {
+    today: 'Today',
+    previousDay: 'Previous day',
+    nextDay: 'Next day',
+    returnToToday: 'Back to today',
+    formatTaiwanDateNotice: (date) => `Dates follow Taiwan time. In Taiwan it is now ${date}.`,
+    clockErrorTitle: 'The phone’s date looks wrong',
+    clockErrorMessage:
+      'This almanac covers 1900 to 2100. Correct the date in the phone’s settings, or choose a day yourself.',
+    chooseDate: 'Choose a day',
+
+    formatCycleNames: (year, day) => `${year} · ${day}`,
+    formatSolarTermDay: (term, dayNumber) => `${term}, day ${dayNumber}`,
+    formatSolarTermStart: (term, time) => `${term} begins${time ? ` ${time}` : ''}`,
+    showAll: 'Show all',
+    showFewer: 'Show fewer',
+    formatShowAllLabel: (listName, count) => `Show all: ${listName}, ${count} more`,
+    formatDirectionGloss: () => 'Direction to avoid',
+    hoursTitle: 'Auspicious hours',
+    now: 'Now',
+    spiritsTitle: 'Where the spirits are',
+    taiSuiTitle: 'Offending Tai Sui',
+    formatTaiSuiAnimals: (animals) => animals.join(' and '),
+    comingLunarYear: 'From Lunar New Year',
+    taiSuiNote: 'Some temples add other animals.',
+  },
+);

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+
+import { getEventText } from '../../content/events';
+import { countDaysBetween } from '../../domain/calendar/isoDate';
+import { toLunarDate } from '../../domain/calendar/lunarDate';
+import { isPrimaryEvent } from '../../domain/worship/worshipDays';
+import type { EventOccurrence } from '../../domain/worship/worshipEvents';
+import { dateFormats } from '../../i18n/dates/dateFormats';
+import { useToday } from '../../store/useDevice';
+import { useWorshipPreferences } from '../../store/useSettings';
+import { DateRow } from '../../ui/DateRow';
+import { useLanguage, useStrings } from '../../ui/useLanguage';
+
+export function getOccurrenceKey({ date, event }: EventOccurrence): string {
+  return `${date} ${event.id}`;
+}
+
+export const EventRow = memo(function EventRow({ date, event }: EventOccurrence): ReactNode {
+  const navigation = useNavigation();
+  const format = useStrings(dateFormats);
+  const { name } = getEventText(event.id, useLanguage());
+  const isPrimary = isPrimaryEvent(event, useWorshipPreferences());
+  const daysUntil = countDaysBetween(useToday(), date);
+  const isImminent = daysUntil === 0 || daysUntil === 1;
+  return (
+    <DateRow
+      date={date}
+      title={name}
+      subtitle={format.formatLunarDate(toLunarDate(date))}
+      isSecondary={!isPrimary}
+      pill={isImminent ? { text: format.formatCountdown(daysUntil) } : undefined}
+      onPress={() => navigation.navigate('EventDetail', { eventId: event.id, date })}
+    />
+  );
+});

@@ -1,0 +1,59 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { IsoDate } from '../../domain/calendar/isoDate';
+import { isSupportedDate } from '../../domain/calendar/supportedRange';
+import { IconButton } from '../../ui/IconButton';
+import { Text } from '../../ui/Text';
+
+interface PeriodStep {
+  label: string;
+  /** The button is disabled when this is outside the supported range. */
+  date: IsoDate;
+}
+
+interface PeriodStepperProps {
+  title: string;
+  subtitle: string;
+  previous: PeriodStep;
+  next: PeriodStep;
+  onSelectDate: (date: IsoDate) => void;
+}
+
+export function PeriodStepper(props: PeriodStepperProps): ReactNode {
+  const { title, subtitle, previous, next, onSelectDate } = props;
+
+  function renderArrow({ label, date }: PeriodStep, icon: typeof ChevronLeft): ReactNode {
+    return (
+      <IconButton
+        label={label}
+        icon={icon}
+        variant="plain"
+        disabled={!isSupportedDate(date)}
+        onPress={() => onSelectDate(date)}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.row}>
+      {renderArrow(previous, ChevronLeft)}
+      <View style={styles.titles}>
+        <Text variant="sectionTitle" role="heading" aria-live="polite" maxFontSize={28} isCentered>
+          {title}
+        </Text>
+        <Text variant="caption" color="textSecondary" maxFontSize={20} isCentered>
+          {subtitle}
+        </Text>
+      </View>
+      {renderArrow(next, ChevronRight)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 4 },
+  titles: { flex: 1 },
+});

@@ -1,0 +1,21 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export function FieldError({ message }: { message: string }): ReactNode {
+  return (
+    <View accessible role="alert" aria-live="polite" style={styles.row}>
+      <Icon source={CircleAlert} color="accent" />
+      <Text color="accent" isBold>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+});

@@ -1,0 +1,105 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { Divider } from './Divider';
+import { SectionTitle } from './SectionTitle';
+import { StorageBanner } from './StorageBanner';
+import { useContentWidth } from './useContentWidth';
+import { useScrollReset } from './useScrollReset';
+import { useTheme } from './useTheme';
+import { CARD_PADDING, RADIUS, SECTION_GAP } from '../theme/metrics';
+
+export interface ListSection<Item> {
+  title: string;
+  items: readonly Item[];
+}
+
+interface ListBodyProps<Item> {
+  sections: readonly ListSection<Item>[];
+  getItemKey: (item: Item) => string;
+  renderItem: (item: Item) => ReactNode;
+  /** Scrolls above the first section. */
+  header?: ReactNode;
+  /** Replaces the sections when they have no items. */
+  emptyState?: ReactElement;
+  /** The list scrolls to the top when this changes. */
+  scrollResetKey?: string;
+}
+
+interface Row<Item> {
+  item: Item;
+  /** Set on the first row of a section. */
+  sectionTitle: string | null;
+  isLast: boolean;
+}
+
+function flattenSections<Item>(sections: readonly ListSection<Item>[]): Row<Item>[] {
+  return sections.flatMap(({ title, items }) =>
+    items.map((item, index) => ({
+      item,
+      sectionTitle: index === 0 ? title : null,
+      isLast: index === items.length - 1,
+    })),
+  );
+}
+
+/** The virtualised content of a Screen. Each section looks like a titled ListCard. */
+export function ListBody<Item>(props: ListBodyProps<Item>): ReactNode {
+  const { sections, getItemKey, renderItem, header, emptyState, scrollResetKey } = props;
+  const { colors, borderWidth } = useTheme();
+  const width = useContentWidth();
+  const listRef = useScrollReset<FlatList<Row<Item>>>(scrollResetKey, (list) =>
+    list.scrollToOffset({ offset: 0, animated: false }),
+  );
+
+  function renderRow({ item, sectionTitle, isLast }: Row<Item>): ReactElement {
+    const isFirst = sectionTitle !== null;
+    return (
+      <View style={[styles.row, isLast && styles.sectionEnd]}>
+        {isFirst && <SectionTitle text={sectionTitle} />}
+        <View
+          style={[
+            styles.cell,
+            { backgroundColor: colors.surface, borderColor: colors.border, borderWidth },
+            isFirst ? styles.firstCell : styles.noTopBorder,
+            isLast ? styles.lastCell : styles.noBottomBorder,
+          ]}
+        >
+          {!isFirst && <Divider />}
+          {renderItem(item)}
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <FlatList
+      ref={listRef}
+      data={flattenSections(sections)}
+      keyExtractor={(row) => getItemKey(row.item)}
+      renderItem={({ item: row }) => renderRow(row)}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <StorageBanner />
+          {header}
+        </View>
+      }
+      ListEmptyComponent={emptyState}
+      contentContainerStyle={[styles.content, { width }]}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { alignSelf: 'center', paddingBottom: SECTION_GAP },
+  header: { gap: SECTION_GAP, paddingBottom: SECTION_GAP },
+  row: { gap: SECTION_GAP },
+  sectionEnd: { paddingBottom: SECTION_GAP },
+  cell: { paddingHorizontal: CARD_PADDING },
+  firstCell: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  lastCell: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+  noTopBorder: { borderTopWidth: 0 },
+  noBottomBorder: { borderBottomWidth: 0 },
+});

@@ -1,0 +1,71 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconSource } from './Icon';
+import { Pill } from './Pill';
+import { Pressable } from './Pressable';
+import { Text } from './Text';
+import { useLanguage, useStrings } from './useLanguage';
+import { useTheme } from './useTheme';
+import type { Tone } from './useTone';
+import { commonStrings } from '../i18n/strings/common';
+
+interface ListRowProps {
+  title: string;
+  onPress: () => void;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** What a screen reader says for `leading`. */
+  leadingLabel?: string;
+  pill?: { text: string; tone?: Tone };
+  /** Sets the title in regular weight. */
+  isSecondary?: boolean;
+  trailingIcon?: IconSource;
+}
+
+/** A tappable row of a ListCard. The pill moves below the text when they do not fit side by side. */
+export function ListRow(props: ListRowProps): ReactNode {
+  const { title, onPress, subtitle, leading, leadingLabel, pill, isSecondary = false } = props;
+  const { joinPhrases } = useStrings(commonStrings);
+  const { isLargeText } = useTheme();
+  const isCompactTitle = useLanguage() === 'en' || isSecondary;
+  const phrases = [leadingLabel, title, subtitle, pill?.text].filter((text) => text !== undefined);
+  return (
+    <Pressable
+      label={joinPhrases(phrases)}
+      onPress={onPress}
+      style={[styles.row, isLargeText && styles.largeTextRow]}
+    >
+      {leading}
+      <View style={styles.content}>
+        <View style={styles.texts}>
+          <Text variant={isCompactTitle ? 'body' : 'rowTitle'} isBold={!isSecondary}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="caption" color="textSecondary">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {pill && <Pill text={pill.text} tone={pill.tone} />}
+      </View>
+      <Icon source={props.trailingIcon ?? ChevronRight} color="textSecondary" size={20} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12 },
+  largeTextRow: { gap: 8 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 4,
+  },
+  texts: { maxWidth: '100%' },
+});

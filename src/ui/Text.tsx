@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { useTheme } from './useTheme';
+import type { ColorName } from '../theme/colors';
+import { getFontStyle, type TextVariant } from '../theme/typography';
+
+interface TextProps extends Omit<NativeTextProps, 'numberOfLines' | 'allowFontScaling'> {
+  variant?: TextVariant;
+  color?: ColorName;
+  isBold?: boolean;
+  isCentered?: boolean;
+  /** Limits the scaled size where the width is fixed, such as in a calendar cell. */
+  maxFontSize?: number;
+}
+
+/** Applies the text scale itself, because Android scales font size and line height unevenly. */
+export function Text({
+  variant = 'body',
+  color = 'text',
+  isBold,
+  isCentered,
+  maxFontSize,
+  style,
+  ...textProps
+}: TextProps): ReactNode {
+  const { colors, textScale } = useTheme();
+  return (
+    <NativeText
+      {...textProps}
+      allowFontScaling={false}
+      style={[
+        getFontStyle(variant, textScale, { isBold, maxFontSize }),
+        { color: colors[color], flexShrink: 1 },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { useTheme } from './useTheme';
+import { MIN_TARGET_SIZE, RADIUS } from '../theme/metrics';
+import { getFontStyle } from '../theme/typography';
+
+interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+  label: string;
+  isInvalid?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function TextField(props: TextFieldProps): ReactNode {
+  const { label, isInvalid = false, leading, trailing, ...inputProps } = props;
+  const { colors, textScale } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const { fontSize } = getFontStyle('body', textScale);
+  const validBorderColor = isFocused ? colors.text : colors.border;
+  return (
+    <View
+      style={[
+        styles.field,
+        {
+          backgroundColor: colors.surface,
+          borderColor: isInvalid ? colors.accent : validBorderColor,
+        },
+      ]}
+    >
+      {leading && <View style={styles.leading}>{leading}</View>}
+      <TextInput
+        {...inputProps}
+        aria-label={label}
+        allowFontScaling={false}
+        placeholderTextColor={colors.textSecondary}
+        cursorColor={colors.accent}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[styles.input, { fontSize, color: colors.text }]}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 2,
+    borderRadius: RADIUS.button,
+  },
+  leading: { paddingLeft: 12 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TARGET_SIZE,
+    paddingHorizontal: 10,
+    paddingVertical: 8,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+});

@@ -1,0 +1,36 @@
+import { aboutStrings } from '../../../src/i18n/strings/about';
+import { settingsStrings } from '../../../src/i18n/strings/settings';
+import { test } from '../layoutTest';
+
+test('Settings, About and the licences', async ({ app }) => {
+  await app.launch();
+  await app.openTab('Settings');
+  await app.checkScreen('settings');
+  await app.press(settingsStrings[app.language].about);
+  await app.checkScreen('about');
+  await app.press(aboutStrings[app.language].licenses);
+  await app.press('tyme4ts');
+  await app.checkScreen('licenses');
+});
+
+test('a failed save', async ({ app }) => {
+  await app.launch({ faults: ['write'] });
+  await app.openTab('Settings');
+  await app.press(settingsStrings[app.language].feastDays, 'switch');
+  await app.checkScreen('storage-save-failed');
+});
+
+test('a failed read', async ({ app }) => {
+  await app.launch({ faults: ['read'] });
+  await app.checkScreen('storage-read-failed');
+});
+
+test('a damaged record', async ({ app }) => {
+  await app.launch({ records: { settings: { theme: 'purple' } } });
+  await app.checkScreen('storage-damaged');
+});
+
+test('data from a newer version', async ({ app }) => {
+  await app.launch({ storedItems: { settings: '{"version":999,"records":{}}' } });
+  await app.checkScreen('storage-newer-version');
+});
