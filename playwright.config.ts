@@ -18,7 +18,6 @@ function findChromium(): string {
 export default defineConfig({
   testDir: 'test/layout',
   outputDir: `test-output/playwright-${PORT}`,
-  fullyParallel: true,
   workers: '100%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
@@ -36,13 +35,14 @@ export default defineConfig({
       name: variant.name,
       testMatch: 'screens/*.spec.ts',
       dependencies: ['preview'],
-      use: { variant, viewport: variant.viewport, colorScheme: variant.colorScheme },
+      use: { variant },
     })),
   ],
   webServer: {
     command: `npm run dev -- --port ${PORT}`,
     url: `http://localhost:${PORT}/status`,
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', BROWSER: 'none' },
+    // CI turns off file watching, so that an edit does not reload the page during a check.
+    env: { CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', BROWSER: 'none' },
     reuseExistingServer: process.env.PREVIEW_PORT !== undefined,
     timeout: 180_000,
   },

@@ -3,18 +3,23 @@ import { nativeClock, type Clock } from '../src/services/clock';
 import type { Services } from '../src/services/services';
 import { createFakeServices } from '../test/fakes/fakeServices';
 
-/** Returns the real clock, shifted so that it starts at `taiwanTime` (`YYYY-MM-DDTHH:mm`). */
-function createShiftedClock(taiwanTime: string | null): Clock {
+/** Returns the real clock, shifted to start at `taiwanTime` and moved to `utcOffsetHours`. */
+function createShiftedClock(taiwanTime: string | null, utcOffsetHours: string | null): Clock {
   const offsetMilliseconds = taiwanTime ? Date.parse(`${taiwanTime}+08:00`) - Date.now() : 0;
   if (Number.isNaN(offsetMilliseconds)) {
     throw new Error(`now must have the form YYYY-MM-DDTHH:mm, received ${taiwanTime}`);
   }
-  return { ...nativeClock, getNow: () => new Date(Date.now() + offsetMilliseconds) };
+  return {
+    ...nativeClock,
+    getNow: () => new Date(Date.now() + offsetMilliseconds),
+    getUtcOffsetMinutes: (instant) =>
+      utcOffsetHours ? Number(utcOffsetHours) * 60 : nativeClock.getUtcOffsetMinutes(instant),
+  };
 }
 
 /** `parameters` are the page's query parameters; docs/development.md lists them. */
 export function createPreviewServices(parameters: URLSearchParams): Services {
-  const clock = createShiftedClock(parameters.get('now'));
+  const clock = createShiftedClock(parameters.get('now'), parameters.get('utcOffset'));
   const fakes = createFakeServices({
     now: clock.getNow().toISOString(),
     languageCode: parameters.get('language') || 'zh',
@@ -23,7 +28,7 @@ export function createPreviewServices(parameters: URLSearchParams): Services {
     storedItems: localStorage,
   });
 
-  const faults = parameters.getAll('fault');
+  const faults = parameters.get('fault')?.split(',') ?? [];
   fakes.speech.hasVoice = !faults.includes('no-voice');
   fakes.storage.failsReads = faults.includes('read');
   fakes.storage.failsWrites = faults.includes('write');

@@ -29,7 +29,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const { tintStyle } = useTone('accent');
   const { tabs: labels } = useStrings(commonStrings);
   const tabWidth = (useContentWidth() + 2 * SCREEN_MARGIN) / state.routes.length;
-  const maxFontSize = getFittingFontSize(Object.values(labels).join(' '), tabWidth);
+  const maxFontSize = Math.min(
+    ...Object.values(labels).map((label) => getFittingFontSize(label, tabWidth)),
+  );
 
   return (
     <View

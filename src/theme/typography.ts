@@ -66,7 +66,16 @@ export function estimateEmWidth(text: string): number {
   return [...text].reduce((width, character) => width + (character > '\u2E7F' ? 1 : 0.62), 0);
 }
 
-/** Returns the largest font size at which no word of `text` breaks within `width`. */
+/** Returns the largest font size at which `text` stays on one line within `width`. */
+export function getLineFittingFontSize(text: string, width: number): number {
+  return width / estimateEmWidth(text);
+}
+
+/** A run of Latin characters, or a whole text short enough to be a Chinese term or date. */
+const UNBREAKABLE_TEXT = /^[^ ]{1,6}$|[!-,.-~’ü]+/g;
+
+/** Returns the largest font size at which no word or short term of `text` breaks within `width`. */
 export function getFittingFontSize(text: string, width: number): number {
-  return width / Math.max(...text.split(/[ -]/).map(estimateEmWidth));
+  const words = text.match(UNBREAKABLE_TEXT) ?? [];
+  return Math.min(...words.map((word) => getLineFittingFontSize(word, width)));
 }

@@ -5,6 +5,7 @@ import { Divider } from './Divider';
 import { SectionTitle } from './SectionTitle';
 import { StorageBanner } from './StorageBanner';
 import { useContentWidth } from './useContentWidth';
+import { useScrollingHeader } from './useScrollingHeader';
 import { useScrollReset } from './useScrollReset';
 import { useTheme } from './useTheme';
 import { CARD_PADDING, RADIUS, SECTION_GAP } from '../theme/metrics';
@@ -21,7 +22,7 @@ interface ListBodyProps<Item> {
   /** Scrolls above the first section. */
   header?: ReactNode;
   /** Replaces the sections when they have no items. */
-  emptyState?: ReactElement;
+  emptyState?: ReactNode;
   /** The list scrolls to the top when this changes. */
   scrollResetKey?: string;
 }
@@ -48,6 +49,7 @@ export function ListBody<Item>(props: ListBodyProps<Item>): ReactNode {
   const { sections, getItemKey, renderItem, header, emptyState, scrollResetKey } = props;
   const { colors, borderWidth } = useTheme();
   const width = useContentWidth();
+  const screenHeader = useScrollingHeader();
   const listRef = useScrollReset<FlatList<Row<Item>>>(scrollResetKey, (list) =>
     list.scrollToOffset({ offset: 0, animated: false }),
   );
@@ -60,9 +62,10 @@ export function ListBody<Item>(props: ListBodyProps<Item>): ReactNode {
         <View
           style={[
             styles.cell,
-            { backgroundColor: colors.surface, borderColor: colors.border, borderWidth },
-            isFirst ? styles.firstCell : styles.noTopBorder,
-            isLast ? styles.lastCell : styles.noBottomBorder,
+            { backgroundColor: colors.surface, borderColor: colors.border },
+            { borderLeftWidth: borderWidth, borderRightWidth: borderWidth },
+            isFirst && [styles.firstCell, { borderTopWidth: borderWidth }],
+            isLast && [styles.lastCell, { borderBottomWidth: borderWidth }],
           ]}
         >
           {!isFirst && <Divider />}
@@ -80,11 +83,12 @@ export function ListBody<Item>(props: ListBodyProps<Item>): ReactNode {
       renderItem={({ item: row }) => renderRow(row)}
       ListHeaderComponent={
         <View style={styles.header}>
+          {screenHeader}
           <StorageBanner />
           {header}
         </View>
       }
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={<View style={styles.emptyState}>{emptyState}</View>}
       contentContainerStyle={[styles.content, { width }]}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -94,12 +98,11 @@ export function ListBody<Item>(props: ListBodyProps<Item>): ReactNode {
 
 const styles = StyleSheet.create({
   content: { alignSelf: 'center', paddingBottom: SECTION_GAP },
-  header: { gap: SECTION_GAP, paddingBottom: SECTION_GAP },
+  header: { gap: SECTION_GAP },
+  emptyState: { paddingTop: SECTION_GAP },
   row: { gap: SECTION_GAP },
   sectionEnd: { paddingBottom: SECTION_GAP },
   cell: { paddingHorizontal: CARD_PADDING },
   firstCell: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   lastCell: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
-  noTopBorder: { borderTopWidth: 0 },
-  noBottomBorder: { borderBottomWidth: 0 },
 });

@@ -6,15 +6,18 @@ import { Icon, type IconSource } from './Icon';
 import { Pill } from './Pill';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
+import { useCardContentWidth } from './useContentWidth';
 import { useLanguage, useStrings } from './useLanguage';
 import { useTheme } from './useTheme';
 import type { Tone } from './useTone';
 import { commonStrings } from '../i18n/strings/common';
+import { getFittingFontSize } from '../theme/typography';
 
 interface ListRowProps {
   title: string;
   onPress: () => void;
   subtitle?: string;
+  /** At most 52 wide. */
   leading?: ReactNode;
   /** What a screen reader says for `leading`. */
   leadingLabel?: string;
@@ -24,12 +27,17 @@ interface ListRowProps {
   trailingIcon?: IconSource;
 }
 
+/** Both include the gap to the text. */
+const TRAILING_WIDTH = 34;
+const MAX_LEADING_WIDTH = 62;
+
 /** A tappable row of a ListCard. The pill moves below the text when they do not fit side by side. */
 export function ListRow(props: ListRowProps): ReactNode {
   const { title, onPress, subtitle, leading, leadingLabel, pill, isSecondary = false } = props;
   const { joinPhrases } = useStrings(commonStrings);
   const { isLargeText } = useTheme();
   const isCompactTitle = useLanguage() === 'en' || isSecondary;
+  const textWidth = useCardContentWidth() - TRAILING_WIDTH - (leading ? MAX_LEADING_WIDTH : 0);
   const phrases = [leadingLabel, title, subtitle, pill?.text].filter((text) => text !== undefined);
   return (
     <Pressable
@@ -40,11 +48,19 @@ export function ListRow(props: ListRowProps): ReactNode {
       {leading}
       <View style={styles.content}>
         <View style={styles.texts}>
-          <Text variant={isCompactTitle ? 'body' : 'rowTitle'} isBold={!isSecondary}>
+          <Text
+            variant={isCompactTitle ? 'body' : 'rowTitle'}
+            isBold={!isSecondary}
+            maxFontSize={getFittingFontSize(title, textWidth)}
+          >
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text variant="caption" color="textSecondary">
+            <Text
+              variant="caption"
+              color="textSecondary"
+              maxFontSize={getFittingFontSize(subtitle, textWidth)}
+            >
               {subtitle}
             </Text>
           )}

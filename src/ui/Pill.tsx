@@ -10,11 +10,13 @@ interface PillProps {
   tone?: Tone;
 }
 
+const MAX_FONT_SIZE = 24;
+
 export function Pill({ text, tone = 'accent' }: PillProps): ReactNode {
   const { tintStyle, contentColor } = useTone(tone);
   return (
     <View style={[styles.pill, tintStyle]}>
-      <Text variant="caption" color={contentColor} isBold>
+      <Text variant="caption" color={contentColor} isBold maxFontSize={MAX_FONT_SIZE}>
         {text}
       </Text>
     </View>

@@ -1,21 +1,26 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type PropsWithChildren, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column } from './Column';
+import { ScrollingHeaderContext } from './useScrollingHeader';
 import { useTheme } from './useTheme';
 
 interface ScreenProps extends PropsWithChildren {
-  /** Stays above the scrolling content. */
-  header?: ReactNode;
+  /** Stays above the scrolling content, or scrolls with it in a short window. */
+  header: ReactNode;
   /** Stays below the scrolling content. */
   footer?: ReactNode;
 }
 
+/** The window height, at text scale 1, below which a fixed header leaves too little room. */
+const MIN_HEIGHT_FOR_FIXED_HEADER = 450;
+
 /** Keeps a ScrollBody or ListBody clear of the safe areas and the keyboard. */
 export function Screen({ header, footer, children }: ScreenProps): ReactNode {
-  const { colors, borderWidth } = useTheme();
+  const { colors, borderWidth, textScale } = useTheme();
+  const isHeaderFixed = useWindowDimensions().height >= MIN_HEIGHT_FOR_FIXED_HEADER * textScale;
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const paddingBottom = isAboveTabBar ? 0 : insets.bottom;
@@ -28,8 +33,12 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
           { paddingBottom: footer ? 0 : paddingBottom, backgroundColor: colors.background },
         ]}
       >
-        {header && <Column style={styles.bar}>{header}</Column>}
-        {children}
+        {isHeaderFixed && <Column style={styles.bar}>{header}</Column>}
+        <ScrollingHeaderContext
+          value={!isHeaderFixed && <View style={styles.scrollingHeader}>{header}</View>}
+        >
+          {children}
+        </ScrollingHeaderContext>
         {footer && (
           <View
             style={[
@@ -47,5 +56,6 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  scrollingHeader: { paddingTop: 8, gap: 8 },
   bar: { paddingVertical: 8, gap: 8 },
 });

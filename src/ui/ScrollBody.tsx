@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Column } from './Column';
 import { StorageBanner } from './StorageBanner';
+import { useScrollingHeader } from './useScrollingHeader';
 import { useScrollReset } from './useScrollReset';
 import { SECTION_GAP } from '../theme/metrics';
 
@@ -13,12 +14,14 @@ interface ScrollBodyProps extends PropsWithChildren {
 
 /** The scrolling content of a Screen. */
 export function ScrollBody({ scrollResetKey, children }: ScrollBodyProps): ReactNode {
+  const screenHeader = useScrollingHeader();
   const scrollViewRef = useScrollReset<ComponentRef<typeof ScrollView>>(scrollResetKey, (view) =>
     view.scrollTo({ y: 0, animated: false }),
   );
   return (
     <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
       <Column style={styles.content}>
+        {screenHeader}
         <StorageBanner />
         {children}
       </Column>

@@ -26,7 +26,7 @@ export function TermChip(props: TermChipProps): ReactNode {
   const { colors, borderWidth } = useTheme();
   const { tintStyle, contentColor } = useTone(tone);
   const { joinPhrases } = useStrings(commonStrings);
-  const titleVariant = useLanguage() === 'en' ? 'label' : 'body';
+  const titleVariant = useLanguage() === 'en' ? 'caption' : 'body';
   return (
     <Pressable
       label={label ?? joinPhrases([title, gloss])}
@@ -48,6 +48,11 @@ export function TermChip(props: TermChipProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chip: { alignItems: 'center', paddingVertical: 3, borderRadius: RADIUS.chip },
+  chip: {
+    alignItems: 'center',
+    paddingHorizontal: 1,
+    paddingVertical: 3,
+    borderRadius: RADIUS.chip,
+  },
   gloss: { marginTop: -2 },
 });

@@ -12,11 +12,17 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
   trailing?: ReactNode;
 }
 
+/** A placeholder cannot wrap. */
+const MAX_PLACEHOLDER_FONT_SIZE = 26;
+
 export function TextField(props: TextFieldProps): ReactNode {
   const { label, isInvalid = false, leading, trailing, ...inputProps } = props;
   const { colors, textScale } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const { fontSize } = getFontStyle('body', textScale);
+  const isPlaceholderShown = !inputProps.value && inputProps.placeholder !== undefined;
+  const { fontSize } = getFontStyle('body', textScale, {
+    maxFontSize: isPlaceholderShown ? MAX_PLACEHOLDER_FONT_SIZE : undefined,
+  });
   const validBorderColor = isFocused ? colors.text : colors.border;
   return (
     <View

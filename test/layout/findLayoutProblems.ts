@@ -12,8 +12,9 @@ export function findLayoutProblems({ minContrastRatio }) {
   const UNBREAKABLE_TEXT = /[A-Za-z]{2,24}|\d+|^\p{Script=Han}{2,4}$/gu;
 
   const root =
-    [...document.querySelectorAll('[role=dialog]')].findLast((dialog) => dialog.checkVisibility()) ??
-    document.getElementById('root');
+    [...document.querySelectorAll('[role=dialog]')].findLast((dialog) =>
+      dialog.checkVisibility(),
+    ) ?? document.getElementById('root');
   const problems = [];
 
   function listAncestors(element) {

@@ -1,7 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
 
-import { commonStrings } from '../../src/i18n/strings/common';
 import { findLayoutProblems } from './findLayoutProblems';
+import { commonStrings } from '../../src/i18n/strings/common';
 
 const MAX_PAGE_HEIGHT = 6000;
 
@@ -15,6 +15,13 @@ function measureScrollOverflow() {
   return Math.max(0, ...overflows);
 }
 
+function restartPreview({ items, query }) {
+  localStorage.clear();
+  Object.assign(localStorage, items);
+  history.replaceState(null, '', `/?${query}`);
+  dispatchEvent(new PopStateEvent('popstate'));
+}
+
 function createDriver(page, variant) {
   const { language, textSize, highContrast } = variant;
 
@@ -25,8 +32,7 @@ function createDriver(page, variant) {
     });
   }
 
-  async function expectNoProblems(screenshotName) {
-    const options = { minContrastRatio: highContrast ? 7 : 4.5 };
+  async function expectNoProblems(screenshotName, options) {
     const problems = await page.evaluate(findLayoutProblems, options);
     expect.soft(problems, `${variant.name} ${screenshotName}`).toEqual([]);
   }
@@ -36,27 +42,29 @@ function createDriver(page, variant) {
 
     /**
      * `now` is a time in Taiwan. `records` maps a storage key to its records, and `storedItems`
-     * to its raw text. `faults` are the preview's `fault` parameters.
+     * to its raw text. `parameters` are further query parameters of the preview.
      */
-    async launch({ now = '2027-01-23T10:00', records = {}, storedItems = {}, faults = [] } = {}) {
+    async launch({
+      now = '2027-01-23T10:00',
+      records = {},
+      storedItems = {},
+      parameters = {},
+    } = {}) {
       const settings = { textSize, highContrast, ...records.settings };
-      const items = Object.entries({ ...records, settings }).map(([key, value]) => [
+      const recordItems = Object.entries({ ...records, settings }).map(([key, value]) => [
         key,
         JSON.stringify({ version: 1, records: value }),
       ]);
-      await page.addInitScript((values) => Object.assign(localStorage, values), {
-        ...Object.fromEntries(items),
-        ...storedItems,
+      const query = new URLSearchParams({
+        now,
+        language: language === 'en' ? 'en' : 'zh',
+        fontScale: variant.fontScale,
+        ...parameters,
       });
-      const session = await page.context().newCDPSession(page);
-      await session.send('Emulation.setSafeAreaInsetsOverride', { insets: variant.insets });
-      const parameters = new URLSearchParams([
-        ['now', now],
-        ['language', language === 'en' ? 'en' : 'zh'],
-        ['fontScale', variant.fontScale],
-        ...faults.map((fault) => ['fault', fault]),
-      ]);
-      await page.goto(`/?${parameters}`);
+      await page.evaluate(restartPreview, {
+        items: { ...Object.fromEntries(recordItems), ...storedItems },
+        query: query.toString(),
+      });
       await page.getByRole('tablist').waitFor();
     },
 
@@ -70,15 +78,18 @@ function createDriver(page, variant) {
     },
 
     async fill(label, text) {
-      await page.getByLabel(label, { exact: true }).and(page.locator(':is(input, textarea):visible')).fill(text);
+      await page
+        .getByLabel(label, { exact: true })
+        .and(page.locator(':is(input, textarea):visible'))
+        .fill(text);
     },
 
     /** Checks and saves the screen as the phone shows it, then at its full scroll height. */
-    async checkScreen(screenshotName) {
+    async checkScreen(screenshotName, { minContrastRatio = highContrast ? 7 : 4.5 } = {}) {
       const basePath = `test-output/screenshots/${variant.name}/${screenshotName}`;
       await waitForPaint();
       await page.screenshot({ path: `${basePath}.png` });
-      await expectNoProblems(screenshotName);
+      await expectNoProblems(screenshotName, { minContrastRatio });
 
       const overflow = await page.evaluate(measureScrollOverflow);
       if (overflow === 0) return;
@@ -86,7 +97,7 @@ function createDriver(page, variant) {
       await page.setViewportSize({ width, height: Math.min(height + overflow, MAX_PAGE_HEIGHT) });
       await waitForPaint();
       await page.screenshot({ path: `${basePath}.full.png` });
-      await expectNoProblems(screenshotName);
+      await expectNoProblems(screenshotName, { minContrastRatio });
       await page.setViewportSize(variant.viewport);
     },
   };
@@ -94,14 +105,33 @@ function createDriver(page, variant) {
 
 /** Provides `app`, which drives the preview in the project's variant and fails on console errors. */
 export const test = baseTest.extend({
-  variant: [null, { option: true }],
+  variant: [null, { option: true, scope: 'worker' }],
+
+  // Loading the bundle takes seconds, so a worker keeps one page and each test restarts the app.
+  workerPage: [
+    async ({ browser, variant }, provideFixture, workerInfo) => {
+      const { baseURL, timezoneId } = workerInfo.project.use;
+      const { viewport, colorScheme, insets } = variant;
+      const page = await browser.newPage({ baseURL, timezoneId, viewport, colorScheme });
+      const session = await page.context().newCDPSession(page);
+      await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+      await page.goto('/');
+      await page.getByRole('tablist').waitFor();
+      await provideFixture(page);
+      await page.close();
+    },
+    { scope: 'worker', timeout: 300_000 },
+  ],
+  page: ({ workerPage }, provideFixture) => provideFixture(workerPage),
+
   app: async ({ page, variant }, provideFixture) => {
     const errors = [];
-    page.on('pageerror', (error) => errors.push(error.message));
-    page.on('console', (message) => {
-      if (message.type() === 'error') errors.push(message.text());
-    });
+    const recordPageError = (error) => errors.push(error.message);
+    const recordConsoleError = (message) =>
+      message.type() === 'error' && errors.push(message.text());
+    page.on('pageerror', recordPageError).on('console', recordConsoleError);
     await provideFixture(createDriver(page, variant));
+    page.off('pageerror', recordPageError).off('console', recordConsoleError);
     expect(errors).toEqual([]);
   },
 });

@@ -37,11 +37,13 @@ test('dragging Today to the left shows the next day', async ({ page }) => {
 });
 
 const FAULTY_PAGES = {
-  'Text is clipped': '<div style="width: 20px; overflow: hidden; white-space: nowrap">Long text</div>',
+  'Text is clipped':
+    '<div style="width: 20px; overflow: hidden; white-space: nowrap">Long text</div>',
   'Texts overlap': '<div>First</div><div style="margin-top: -16px">Second</div>',
   'Word breaks': '<div style="width: 20px; overflow-wrap: break-word">Calendar</div>',
   'Content is 900 wide': '<div style="overflow: auto"><div style="width: 900px">Wide</div></div>',
-  'Target is 47 × 48': '<div role="button" aria-label="A" style="width: 47px; height: 48px">A</div>',
+  'Target is 47 × 48':
+    '<div role="button" aria-label="A" style="width: 47px; height: 48px">A</div>',
   'Contrast is 2.3:1': '<div style="color: #aaa">Pale</div>',
 };
 

@@ -31,7 +31,7 @@ export interface DateFormat {
   formatLunarDate(date: LunarDayName): string;
   /** 農曆正月初九; 1st lunar month 9th */
   formatLabelledLunarDate(date: LunarDayName): string;
-  /** 農曆十二月～正月; Lunar months 12 to 1 */
+  /** 農曆十二月～正月; Lunar months 12–1 */
   formatLunarMonthRange(firstMonth: LunarMonthName, lastMonth: LunarMonthName): string;
   /** 下午3:30; 3:30 pm. `time` is `HH:mm`. */
   formatTime(time: string): string;

@@ -62,7 +62,7 @@ export const enDateFormat: DateFormat = {
     );
     return firstName === lastName
       ? `Lunar month ${firstName}`
-      : `Lunar months ${firstName} to ${lastName}`;
+      : `Lunar months ${firstName}–${lastName}`;
   },
   formatTime(time) {
     const hour = Number(time.slice(0, 2));

@@ -22,7 +22,7 @@ export const calendarStrings = defineTranslations(
     filterLabel: '要看哪些日子',
     filters: { major: '重要節日', all: '全部' },
     searchLabel: '搜尋節日或神明',
-    searchPlaceholder: '搜尋：關公、好兄弟…',
+    searchPlaceholder: '關公、好兄弟…',
     noResultsTitle: '找不到這個節日',
     noResultsMessage: '換個說法試試看，例如「媽祖」或「普渡」。',
     clearSearch: '清除搜尋',

@@ -7,7 +7,8 @@ export const eventDetailStrings = defineTranslations(
     formatMonthEndRule: (month: string) => `農曆${month}最後一天`,
     formatSolarTermRule: (term: string) => `節氣${term}當天`,
     datesTitle: '日期',
-    relations: { thisYear: '今年', next: '下一次' },
+    relativeYears: ['今年', '明年'],
+    nextTime: '下一次',
     variantsTitle: '也有人這天拜',
   },
   {
@@ -21,7 +22,8 @@ export const eventDetailStrings = defineTranslations(
     formatMonthEndRule: (month) => `Last day of the ${month}`,
     formatSolarTermRule: (term) => `Solar term: ${term}`,
     datesTitle: 'Dates',
-    relations: { thisYear: 'This year', next: 'Next' },
+    relativeYears: ['This year', 'Next year'],
+    nextTime: 'Next',
     variantsTitle: 'Also kept on',
   },
 );

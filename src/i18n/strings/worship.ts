@@ -13,8 +13,8 @@ export const worshipStrings = defineTranslations(
     formatSameDay: (names: string) => `同一天：${names}`,
     formatSecondaryEvents: (names: string, isToday: boolean) =>
       `${isToday ? '今天' : '這天'}是${names}`,
-    formatEveNote: (name: string, note: string, isToday: boolean) =>
-      `${isToday ? '明天' : '隔天'}${name}：${note}`,
+    formatEveNote: (note: string, isToday: boolean) =>
+      `${isToday ? '就在今晚' : '這天晚上'}：${note}`,
     feastBeforeTouyaNote: '不少人從二月初二頭牙才開始作牙。',
     noUpcomingDays: '農民曆收錄到 2100 年底，後面沒有拜拜的日子了。',
     openEvent: '看由來和日期',
@@ -32,8 +32,7 @@ export const worshipStrings = defineTranslations(
       `Next: ${lunarDate} (${name}) in ${dayCount} ${dayCount === 1 ? 'day' : 'days'}`,
     formatSameDay: (names) => `Same day: ${names}`,
     formatSecondaryEvents: (names, isToday) => `${isToday ? 'Today' : 'This day'}: ${names}`,
-    formatEveNote: (name, note, isToday) =>
-      `${isToday ? 'Tonight' : 'That night'}, ${name}: ${note}`,
+    formatEveNote: (note, isToday) => `${isToday ? 'Tonight' : 'That night'}: ${note}`,
     feastBeforeTouyaNote: 'Many start these feasts only in the 2nd lunar month.',
     noUpcomingDays: 'The almanac ends with 2100, and has no later worship day.',
     openEvent: 'About this day',

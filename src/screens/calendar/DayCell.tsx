@@ -17,7 +17,7 @@ import { useToday } from '../../store/useDevice';
 import { useWorshipPreferences } from '../../store/useSettings';
 import { getWeekdayColorName, type ColorName } from '../../theme/colors';
 import { RADIUS } from '../../theme/metrics';
-import { estimateEmWidth, getFontSize } from '../../theme/typography';
+import { estimateEmWidth, getFontSize, getLineFittingFontSize } from '../../theme/typography';
 import { Pressable } from '../../ui/Pressable';
 import { Text } from '../../ui/Text';
 import { useLanguage, useStrings } from '../../ui/useLanguage';
@@ -33,6 +33,9 @@ interface CellCaption {
   text: string;
   color: ColorName;
 }
+
+/** Of the cell width. It keeps the two-character captions of adjacent cells apart. */
+const MAX_CAPTION_SIZE_RATIO = 0.4;
 
 export function DayCell({ date, events, width }: DayCellProps): ReactNode {
   const navigation = useNavigation();
@@ -94,7 +97,10 @@ export function DayCell({ date, events, width }: DayCellProps): ReactNode {
         variant="small"
         color={isToday ? 'onAccent' : caption.color}
         isBold={caption.color !== 'textSecondary'}
-        maxFontSize={captionWidth / Math.max(2, estimateEmWidth(caption.text))}
+        maxFontSize={Math.min(
+          getLineFittingFontSize(caption.text, captionWidth),
+          width * MAX_CAPTION_SIZE_RATIO,
+        )}
         style={styles.caption}
       >
         {caption.text}

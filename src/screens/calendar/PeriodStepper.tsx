@@ -5,8 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IsoDate } from '../../domain/calendar/isoDate';
 import { isSupportedDate } from '../../domain/calendar/supportedRange';
+import { MIN_TARGET_SIZE } from '../../theme/metrics';
+import { getLineFittingFontSize } from '../../theme/typography';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
+import { useContentWidth } from '../../ui/useContentWidth';
 
 interface PeriodStep {
   label: string;
@@ -22,8 +25,12 @@ interface PeriodStepperProps {
   onSelectDate: (date: IsoDate) => void;
 }
 
+const MAX_TITLE_FONT_SIZE = 30;
+
 export function PeriodStepper(props: PeriodStepperProps): ReactNode {
   const { title, subtitle, previous, next, onSelectDate } = props;
+
+  const titleWidth = useContentWidth() - 2 * MIN_TARGET_SIZE;
 
   function renderArrow({ label, date }: PeriodStep, icon: typeof ChevronLeft): ReactNode {
     return (
@@ -41,7 +48,13 @@ export function PeriodStepper(props: PeriodStepperProps): ReactNode {
     <View style={styles.row}>
       {renderArrow(previous, ChevronLeft)}
       <View style={styles.titles}>
-        <Text variant="sectionTitle" role="heading" aria-live="polite" maxFontSize={28} isCentered>
+        <Text
+          variant="sectionTitle"
+          role="heading"
+          aria-live="polite"
+          maxFontSize={Math.min(getLineFittingFontSize(title, titleWidth), MAX_TITLE_FONT_SIZE)}
+          isCentered
+        >
           {title}
         </Text>
         <Text variant="caption" color="textSecondary" maxFontSize={20} isCentered>

@@ -1,9 +1,14 @@
 import { useMemo, type ReactNode } from 'react';
 
-import { listDisplayedDates, type EventDate } from './eventDates';
+import { listDisplayedDates } from './eventDates';
 import { formatDateRule } from './formatDateRule';
 import { getEventText } from '../../content/events';
-import { countDaysBetween, getWeekday, type IsoDate } from '../../domain/calendar/isoDate';
+import {
+  countDaysBetween,
+  getDateParts,
+  getWeekday,
+  type IsoDate,
+} from '../../domain/calendar/isoDate';
 import { findNextRuleDate, type DateRule } from '../../domain/worship/dateRule';
 import { getWorshipEventById } from '../../domain/worship/worshipEvents';
 import { dateFormats } from '../../i18n/dates/dateFormats';
@@ -44,17 +49,16 @@ export function EventDetailScreen({
     navigation.popTo('Tabs', { screen: 'Today', params: { date } });
   }
 
-  function renderDateRow({ date, relation }: EventDate): ReactNode {
+  function renderDateRow(date: IsoDate): ReactNode {
     const weekday = format.formatWeekday(getWeekday(date));
+    const yearName = strings.relativeYears[getDateParts(date).year - getDateParts(today).year];
     const daysUntil = countDaysBetween(today, date);
-    const isNearest = date === eventDates.find((item) => item.date >= today)?.date;
+    const isNearest = date === eventDates.find((eventDate) => eventDate >= today);
     return (
       <ListRow
         key={date}
         title={format.formatDate(date)}
-        subtitle={
-          relation === 'other' ? weekday : joinFacts([strings.relations[relation], weekday])
-        }
+        subtitle={yearName && event.tier !== 'monthly' ? joinFacts([yearName, weekday]) : weekday}
         pill={
           isNearest || daysUntil < 0
             ? { text: format.formatCountdown(daysUntil), tone: isNearest ? 'accent' : 'ink' }
@@ -73,7 +77,7 @@ export function EventDetailScreen({
       <ListRow
         key={title}
         title={title}
-        subtitle={joinFacts([strings.relations.next, format.formatDate(date)])}
+        subtitle={joinFacts([strings.nextTime, format.formatDate(date)])}
         onPress={() => openDay(date)}
       />
     );

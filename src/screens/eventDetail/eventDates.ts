@@ -1,27 +1,16 @@
 import { addDays, createIsoDate, getDateParts, type IsoDate } from '../../domain/calendar/isoDate';
 import { listEventDates, type WorshipEvent } from '../../domain/worship/worshipEvents';
 
-export interface EventDate {
-  date: IsoDate;
-  relation: 'thisYear' | 'next' | 'other';
-}
-
 const MONTHLY_DATE_COUNT = 3;
 
-function listYearlyDates(event: WorshipEvent, today: IsoDate): EventDate[] {
+function listYearlyDates(event: WorshipEvent, today: IsoDate): IsoDate[] {
   const { year } = getDateParts(today);
   const yearEnd = createIsoDate(year, 12, 31);
   // A date in lunar month 11 or 12 can fall twice or never in a Gregorian year.
   const thisYearDates = listEventDates(event, createIsoDate(year, 1, 1), 2).filter(
     (date) => date <= yearEnd,
   );
-  return [
-    ...thisYearDates.map((date): EventDate => ({ date, relation: 'thisYear' })),
-    ...listEventDates(event, addDays(yearEnd, 1), 1).map((date): EventDate => ({
-      date,
-      relation: 'next',
-    })),
-  ];
+  return [...thisYearDates, ...listEventDates(event, addDays(yearEnd, 1), 1)];
 }
 
 /**
@@ -32,16 +21,10 @@ export function listDisplayedDates(
   event: WorshipEvent,
   today: IsoDate,
   selectedDate: IsoDate | undefined,
-): EventDate[] {
+): IsoDate[] {
   const dates =
     event.tier === 'monthly'
-      ? listEventDates(event, today, MONTHLY_DATE_COUNT).map((date): EventDate => ({
-          date,
-          relation: 'other',
-        }))
+      ? listEventDates(event, today, MONTHLY_DATE_COUNT)
       : listYearlyDates(event, today);
-  if (selectedDate !== undefined && !dates.some(({ date }) => date === selectedDate)) {
-    dates.push({ date: selectedDate, relation: 'other' });
-  }
-  return dates.sort((first, second) => (first.date < second.date ? -1 : 1));
+  return [...new Set(selectedDate ? [...dates, selectedDate] : dates)].sort();
 }

@@ -8,7 +8,7 @@ import { dateFormats } from '../../i18n/dates/dateFormats';
 import { almanacStrings } from '../../i18n/strings/almanac';
 import { commonStrings } from '../../i18n/strings/common';
 import { dateInputStrings } from '../../i18n/strings/dateInput';
-import { getFittingFontSize } from '../../theme/typography';
+import { getLineFittingFontSize } from '../../theme/typography';
 import { Card } from '../../ui/Card';
 import { Divider } from '../../ui/Divider';
 import { Text } from '../../ui/Text';
@@ -19,6 +19,8 @@ interface ConversionCardProps {
   date: IsoDate;
   inputSystem: CalendarSystem;
 }
+
+const MIN_DATE_FONT_SIZE = 24;
 
 /** Shows `date` in both calendars, with the converted one first and largest. */
 export function ConversionCard({ date, inputSystem }: ConversionCardProps): ReactNode {
@@ -52,7 +54,10 @@ export function ConversionCard({ date, inputSystem }: ConversionCardProps): Reac
         <Text
           variant={system === inputSystem ? 'sectionTitle' : 'display'}
           color="onPrimary"
-          maxFontSize={getFittingFontSize(texts[system].date, cardWidth)}
+          maxFontSize={Math.max(
+            getLineFittingFontSize(texts[system].date, cardWidth),
+            MIN_DATE_FONT_SIZE,
+          )}
         >
           {texts[system].date}
         </Text>

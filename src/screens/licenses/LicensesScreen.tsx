@@ -32,7 +32,12 @@ export function LicensesScreen(): ReactNode {
                   onPress={() => setExpandedName(isExpanded ? null : name)}
                 />
                 {isExpanded && (
-                  <Text variant="caption" color="textSecondary" style={{ paddingBottom: 12 }}>
+                  <Text
+                    variant="caption"
+                    color="textSecondary"
+                    maxFontSize={22}
+                    style={{ paddingBottom: 12 }}
+                  >
                     {text}
                   </Text>
                 )}

@@ -21,6 +21,7 @@ import { useOpenTerm } from '../../ui/useOpenTerm';
 
 const GREGORIAN_COLUMN_WIDTH = 108;
 const COLUMN_GAP = 12;
+const TWO_LINE_FONT_SIZE = 20;
 
 /** The Gregorian date beside the lunar date and solar term, or above them when stacked. */
 export function DateBlock({ day }: { day: AlmanacDay }): ReactNode {
@@ -41,6 +42,7 @@ export function DateBlock({ day }: { day: AlmanacDay }): ReactNode {
   const lunarWidth = isStacked
     ? cardWidth
     : cardWidth - GREGORIAN_COLUMN_WIDTH - 2 * COLUMN_GAP - 4;
+  const isOnTwoLines = language === 'en' && !isStacked;
   const cycleNames = strings.formatCycleNames(
     almanac.formatYearName(day.ganzhiYear, day.yearAnimal),
     almanac.formatDayName(day.ganzhiDay),
@@ -63,9 +65,11 @@ export function DateBlock({ day }: { day: AlmanacDay }): ReactNode {
         </Text>
         <Text
           variant={language === 'en' ? 'sectionTitle' : 'display'}
-          maxFontSize={getFittingFontSize(lunarDate, lunarWidth)}
+          maxFontSize={
+            isOnTwoLines ? TWO_LINE_FONT_SIZE : getFittingFontSize(lunarDate, lunarWidth)
+          }
         >
-          {lunarDate}
+          {isOnTwoLines ? lunarDate.replace('month ', 'month\n') : lunarDate}
         </Text>
       </Pressable>
       <Pressable label={termText} onPress={() => openTerm(solarTermPeriod.id)} style={styles.term}>

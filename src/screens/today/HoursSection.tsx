@@ -66,7 +66,7 @@ export function HoursSection({ day, isToday }: HoursSectionProps): ReactNode {
                 )}
               </View>
               {language === 'en' ? (
-                <Text variant="label" color={auspicious ? 'accent' : 'text'} isBold={auspicious}>
+                <Text variant="caption" color={auspicious ? 'accent' : 'text'} isBold={auspicious}>
                   {almanac[luck]}
                 </Text>
               ) : (

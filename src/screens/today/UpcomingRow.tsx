@@ -21,13 +21,19 @@ interface UpcomingRowProps {
   onPress: () => void;
 }
 
-/** Splits `text` so that the segments at odd indexes are the matches of `pattern`'s one group. */
-function renderEmphasized(
-  text: string,
-  pattern: RegExp,
-  renderMatch: (match: string) => ReactNode,
-): ReactNode[] {
-  return text.split(pattern).map((segment, index) => (index % 2 ? renderMatch(segment) : segment));
+const NO_BREAK_SPACE = '\u00A0';
+
+function renderWithLargeDigits(text: string): ReactNode[] {
+  // With a capture group, split puts the matches at the odd indexes.
+  return text.split(/(\d+)/).map((segment, index) =>
+    index % 2 === 0 ? (
+      segment
+    ) : (
+      <Text key={index} variant="sectionTitle" color="secondary">
+        {segment}
+      </Text>
+    ),
+  );
 }
 
 export function UpcomingRow(props: UpcomingRowProps): ReactNode {
@@ -48,16 +54,11 @@ export function UpcomingRow(props: UpcomingRowProps): ReactNode {
   function renderSentence(): ReactNode {
     return (
       <Text variant="caption" color="onPrimary" style={styles.content}>
-        {renderEmphasized(sentence, /((?<=\().+(?=\))|in\s\d+\sdays?$)/, (match) => (
-          <Text
-            key={match}
-            variant="caption"
-            color={match === name ? 'onPrimary' : 'secondary'}
-            isBold
-          >
-            {match}
-          </Text>
-        ))}
+        {`${strings.next}: ${lunarDate}\n`}
+        <Text variant="label" color="onPrimary">{`(${name}) `}</Text>
+        <Text variant="label" color="secondary">
+          {strings.formatDaysAfter(daysUntil).replaceAll(' ', NO_BREAK_SPACE)}
+        </Text>
       </Text>
     );
   }
@@ -81,11 +82,7 @@ export function UpcomingRow(props: UpcomingRowProps): ReactNode {
           )}
         </View>
         <Text variant={daysUntil === 1 ? 'sectionTitle' : 'body'} color="secondary">
-          {renderEmphasized(countdown, /(\d+)/, (digits) => (
-            <Text key={digits} variant="sectionTitle" color="secondary">
-              {digits}
-            </Text>
-          ))}
+          {renderWithLargeDigits(countdown)}
         </Text>
       </View>
     );
@@ -105,7 +102,7 @@ export function UpcomingRow(props: UpcomingRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingVertical: 4 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingVertical: 6 },
   content: { flex: 1 },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
   names: { flexGrow: 1, maxWidth: '100%' },

@@ -84,12 +84,12 @@ export function WorshipCard({ date, isToday, summary }: WorshipCardProps): React
   }
 
   function renderEveNote(event: WorshipEvent): ReactNode {
-    const { shortName, eveNote = '' } = getEventText(event.id, language);
+    const { eveNote = '' } = getEventText(event.id, language);
     return (
       <View style={styles.eveNote}>
         <Icon source={Moon} color="secondary" size={18} />
         <Text variant="caption" color="secondary" isBold>
-          {strings.formatEveNote(shortName, eveNote, isToday)}
+          {strings.formatEveNote(eveNote, isToday)}
         </Text>
       </View>
     );

@@ -5,13 +5,13 @@ export const CHIP_GAP = 6;
 
 /** Horizontal room for a chip's border and padding. */
 const CHIP_INSET = 6;
-const MAX_ENGLISH_WORD_EM_WIDTH = 7;
+const MAX_ENGLISH_WORD_EM_WIDTH = 7.5;
 
 /** Returns how many chips fit in `width`: a four-character gloss, or the longest English word. */
 export function countChipColumns(width: number, textScale: number, language: Language): number {
   const minChipWidth =
     language === 'en'
-      ? getFontSize('label', textScale) * MAX_ENGLISH_WORD_EM_WIDTH + CHIP_INSET
+      ? getFontSize('caption', textScale) * MAX_ENGLISH_WORD_EM_WIDTH + CHIP_INSET
       : getFontSize('small', textScale) * 4 + CHIP_INSET;
   return Math.max(1, Math.floor((width + CHIP_GAP) / (minChipWidth + CHIP_GAP)));
 }

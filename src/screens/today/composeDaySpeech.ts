@@ -44,7 +44,7 @@ function composeWorshipSentences({ summary, isToday, language }: DaySpeechInput)
     const lunarDate = dateFormats[language].formatLunarDate(toLunarDate(nextDay.date));
     sentences.push(strings.formatNextSentence(lunarDate, shortName, nextDay.daysUntil));
     if (summary.eveEvent && eveNote) {
-      sentences.push(strings.formatEveNote(shortName, eveNote, isToday));
+      sentences.push(strings.formatEveNote(eveNote, isToday));
     }
   }
   return sentences;

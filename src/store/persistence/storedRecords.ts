@@ -15,7 +15,8 @@ export type DecodeResult =
   { status: 'valid' | 'damaged'; records: UnknownRecords } | { status: 'newer-version' };
 
 const versionSchema = type({ version: 'number.integer >= 1' });
-const envelopeSchema = versionSchema.and({ records: 'Record<string, unknown>' });
+const recordsSchema = type('Record<string, unknown>').narrow((value) => !Array.isArray(value));
+const envelopeSchema = versionSchema.and({ records: recordsSchema });
 
 function getCurrentVersion(format: StorageFormat<unknown>): number {
   return format.migrations.length + 1;

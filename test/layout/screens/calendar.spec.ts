@@ -31,7 +31,9 @@ test('the year list and its search', async ({ app }) => {
 test('a yearly event with variant dates', async ({ app }) => {
   await app.launch({ now: '2027-03-08T10:00' });
   await app.openTab('Calendar');
-  await app.press(new RegExp(`${getEventText('tudigong-birthday', app.language).name}[,，] ?(2nd|二月)`));
+  await app.press(
+    new RegExp(`${getEventText('tudigong-birthday', app.language).name}[,，] ?(2nd|二月)`),
+  );
   await app.checkScreen('event-yearly');
 });
 

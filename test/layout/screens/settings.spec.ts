@@ -2,6 +2,9 @@ import { aboutStrings } from '../../../src/i18n/strings/about';
 import { settingsStrings } from '../../../src/i18n/strings/settings';
 import { test } from '../layoutTest';
 
+/** The high-contrast setting is itself unreadable in these states. */
+const DEFAULT_THEME_OPTIONS = { minContrastRatio: 4.5 };
+
 test('Settings, About and the licences', async ({ app }) => {
   await app.launch();
   await app.openTab('Settings');
@@ -14,15 +17,15 @@ test('Settings, About and the licences', async ({ app }) => {
 });
 
 test('a failed save', async ({ app }) => {
-  await app.launch({ faults: ['write'] });
+  await app.launch({ parameters: { fault: 'write' } });
   await app.openTab('Settings');
   await app.press(settingsStrings[app.language].feastDays, 'switch');
   await app.checkScreen('storage-save-failed');
 });
 
 test('a failed read', async ({ app }) => {
-  await app.launch({ faults: ['read'] });
-  await app.checkScreen('storage-read-failed');
+  await app.launch({ parameters: { fault: 'read' } });
+  await app.checkScreen('storage-read-failed', DEFAULT_THEME_OPTIONS);
 });
 
 test('a damaged record', async ({ app }) => {
@@ -32,5 +35,5 @@ test('a damaged record', async ({ app }) => {
 
 test('data from a newer version', async ({ app }) => {
   await app.launch({ storedItems: { settings: '{"version":999,"records":{}}' } });
-  await app.checkScreen('storage-newer-version');
+  await app.checkScreen('storage-newer-version', DEFAULT_THEME_OPTIONS);
 });

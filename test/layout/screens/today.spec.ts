@@ -43,7 +43,7 @@ test('another date with its list expanded', async ({ app }) => {
 });
 
 test('a phone without a voice', async ({ app }) => {
-  await app.launch({ faults: ['no-voice'] });
+  await app.launch({ parameters: { fault: 'no-voice' } });
   await app.press(speechStrings[app.language].readAloud);
   await app.checkScreen('today-no-voice');
 });
@@ -72,11 +72,7 @@ test('the sheet of a solar term', async ({ app }) => {
   await app.checkScreen('term-solar-term');
 });
 
-test.describe('in New York', () => {
-  test.use({ timezoneId: 'America/New_York' });
-
-  test('the notice of Taiwan’s date', async ({ app }) => {
-    await app.launch();
-    await app.checkScreen('today-abroad');
-  });
+test('a device whose date differs from Taiwan’s', async ({ app }) => {
+  await app.launch({ parameters: { utcOffset: -5 } });
+  await app.checkScreen('today-abroad');
 });

@@ -1,0 +1,117 @@
+import { screen } from '@testing-library/react-native';
+
+import { press, renderApp, swipe, typeText } from '../../../test/support/renderApp';
+
+async function openCalendar(date = '2027-02-08') {
+  await renderApp({ now: `${date}T10:00+08:00` });
+  await press('月曆', 'tab');
+}
+
+async function openYearList() {
+  await openCalendar();
+  await press('全年', 'radio');
+}
+
+describe('the month view', () => {
+  test('has a cell for each day', async () => {
+    await openCalendar();
+
+    expect(screen.getAllByTestId('day-cell')).toHaveLength(28);
+  });
+
+  test.each([
+    '今天，2月8日，星期一，農曆正月初三',
+    '2月4日，星期四，農曆十二月廿八，立春',
+    '2月14日，星期日，農曆正月初九，天公生',
+  ])('reads a cell as "%s"', async (name) => {
+    await openCalendar();
+
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  });
+
+  test('a day opens Today for that date', async () => {
+    await openCalendar();
+
+    await press(/^2月14日，/);
+
+    expect(screen.getByText('2月14日拜什麼')).toBeOnTheScreen();
+  });
+
+  test('an event opens Event Detail', async () => {
+    await openCalendar();
+
+    await press(/^2月14日 星期日，天公生/);
+
+    expect(screen.getByText(/天公就是玉皇大帝/)).toBeOnTheScreen();
+  });
+
+  test('the arrow moves from the 31st to the next month', async () => {
+    await openCalendar('2027-01-31');
+
+    await press('下個月');
+
+    expect(screen.getByText('2027年2月')).toBeOnTheScreen();
+  });
+
+  test('a swipe changes the month', async () => {
+    await openCalendar();
+
+    await swipe('month-swipe', 120);
+
+    expect(screen.getByText('2027年1月')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['1900-01-15', '上個月'],
+    ['2100-12-15', '下個月'],
+  ])('on %s the arrow %s is disabled', async (date, name) => {
+    await openCalendar(date);
+
+    expect(screen.getByRole('button', { name })).toBeDisabled();
+  });
+});
+
+describe('the year list', () => {
+  test('leaves out minor events at first', async () => {
+    await openYearList();
+
+    expect(screen.queryByText('清水祖師聖誕')).toBeNull();
+  });
+
+  test('全部 adds minor events', async () => {
+    await openYearList();
+
+    await press('全部', 'radio');
+
+    expect(screen.getByText('清水祖師聖誕')).toBeOnTheScreen();
+  });
+
+  test('a search by alias covers minor events too', async () => {
+    await openYearList();
+
+    await typeText('搜尋節日或神明', '關公');
+
+    expect(screen.getAllByText(/^關/).map((text) => text.props.children)).toEqual([
+      '關聖帝君飛昇',
+      '關平太子千秋',
+      '關聖帝君聖誕',
+    ]);
+  });
+
+  test('a search finds an event that is already past', async () => {
+    await openYearList();
+
+    await typeText('搜尋節日或神明', '尾牙');
+
+    expect(screen.getByText('1月・已經過了')).toBeOnTheScreen();
+  });
+
+  test('a search without results offers to clear it', async () => {
+    await openYearList();
+    await typeText('搜尋節日或神明', '耶誕');
+
+    await press('清除搜尋');
+
+    expect(screen.getByText('天公生')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+
+import { press, renderApp } from '../../../test/support/renderApp';
+
+test.each([
+  [/^宜，嫁娶/, '今天宜'],
+  [/^忌，祭祀/, /照常拜就好/],
+  [/^沖猴/, '今天沖屬猴的人，正沖虛歲 11、71 歲。'],
+  [/^煞北/, '今天煞北方。'],
+  [/^除日/, /把舊的、不好的清掉/],
+  [/^大寒/, '1月20日下午3:30交節。'],
+  [/^巳時/, /黃道/],
+  [/^胎神/, '今天的位置：倉庫爐 房內南。'],
+  [/^丙午馬年/, /每年輪值的神明/],
+])('the control %s opens a sheet that says %s', async (name, expectedText) => {
+  await renderApp({ now: '2027-01-23T10:00+08:00' });
+
+  await press(name);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('the sheet shows 注音', async () => {
+  await renderApp();
+
+  await press(/^宜，移徙/);
+
+  expect(screen.getByText('ㄒㄧˇ', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test('the clash sheet leads to 虛歲', async () => {
+  await renderApp();
+  await press(/^沖猴/);
+
+  await press('什麼是虛歲？');
+
+  expect(screen.getByText(/一出生就算一歲/)).toBeOnTheScreen();
+});
+
+test('closing the sheet returns to Today', async () => {
+  await renderApp();
+  await press(/^沖猴/);
+
+  await press('關閉');
+
+  expect(screen.getByText('今天拜什麼')).toBeOnTheScreen();
+});

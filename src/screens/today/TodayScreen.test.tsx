@@ -1,0 +1,222 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { press, renderApp, swipe } from '../../../test/support/renderApp';
+
+function renderOn(date, time = '10:00') {
+  return renderApp({ now: `${date}T${time}+08:00` });
+}
+
+describe('the top block', () => {
+  test('says what to do on a worship day', async () => {
+    await renderOn('2027-01-23');
+
+    expect(screen.getByText('謝土地公，再拜地基主')).toBeOnTheScreen();
+  });
+
+  test('counts down to the next worship day', async () => {
+    await renderOn('2027-01-23');
+
+    expect(
+      screen.getByRole('button', { name: '接下來，送神，十二月廿四，還有 8 天' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('is worded for the date when it is not today', async () => {
+    await renderOn('2027-01-22');
+
+    await press('後一天');
+
+    expect(screen.getByText('1月23日拜什麼')).toBeOnTheScreen();
+    expect(screen.getByText('8 天後')).toBeOnTheScreen();
+  });
+
+  test('says on the eve that the rite starts tonight', async () => {
+    await renderOn('2027-02-13');
+
+    expect(screen.getByText(/^就在今晚：.*11 點/)).toBeOnTheScreen();
+  });
+
+  test('notes on 1/2 that many start only at 頭牙', async () => {
+    await renderOn('2027-02-07');
+
+    expect(screen.getByText('不少人從二月初二頭牙才開始作牙。')).toBeOnTheScreen();
+  });
+
+  test('opens a minor event from its secondary line', async () => {
+    await renderOn('2027-02-11');
+
+    await press('今天是清水祖師聖誕');
+
+    expect(screen.getByText(/北宋的高僧/)).toBeOnTheScreen();
+  });
+});
+
+describe('宜 and 忌', () => {
+  test('忌祭祀 is glossed 例行照拜 on a worship day', async () => {
+    await renderOn('2027-01-23');
+
+    expect(screen.getByRole('button', { name: '忌，祭祀，例行照拜' })).toBeOnTheScreen();
+  });
+
+  test('an empty list reads 無', async () => {
+    await renderOn('2027-02-05');
+
+    expect(screen.getByText('無')).toBeOnTheScreen();
+  });
+
+  test('a long list expands to every term', async () => {
+    await renderOn('2027-01-23');
+
+    await press('看全部宜，還有 9 項');
+
+    expect(screen.getAllByRole('button', { name: /^宜，/ })).toHaveLength(16);
+  });
+});
+
+describe('the almanac', () => {
+  test('shows the solar term’s time on its first day', async () => {
+    await renderOn('2026-02-04');
+
+    expect(screen.getByText('立春 凌晨4:02交節')).toBeOnTheScreen();
+  });
+
+  test('shows the clash with its ages', async () => {
+    await renderOn('2006-01-30');
+
+    expect(screen.getByRole('button', { name: '沖牛，34、94歲' })).toBeOnTheScreen();
+  });
+
+  test('marks the current hour', async () => {
+    await renderOn('2027-01-23', '10:59');
+
+    expect(screen.getByRole('button', { name: '巳時，上午9–11點，吉，現在' })).toBeOnTheScreen();
+  });
+
+  test('marks no hour from 23:00', async () => {
+    await renderOn('2027-01-23', '23:00');
+
+    expect(screen.queryByText('現在')).toBeNull();
+  });
+});
+
+describe('changing the day', () => {
+  test.each([
+    [-120, '十二月十七'],
+    [120, '十二月十五'],
+    [-30, '十二月十六'],
+  ])('a swipe of %i shows %s', async (translationX, expectedDate) => {
+    await renderOn('2027-01-23');
+
+    await swipe('day-swipe', translationX);
+
+    expect(screen.getByText(expectedDate)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['回到今天', 'button'],
+    ['今日', 'tab'],
+  ])('%s returns to today', async (name, role) => {
+    await renderOn('2027-01-23');
+    await press('前一天');
+
+    await press(name, role);
+
+    expect(screen.getByText('1月23日・今天')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['1900-01-01', '前一天'],
+    ['2100-12-31', '後一天'],
+  ])('on %s the arrow %s is disabled', async (date, name) => {
+    await renderOn(date);
+
+    expect(screen.getByRole('button', { name })).toBeDisabled();
+  });
+
+  test('a swipe stops at the end of the range', async () => {
+    await renderOn('2100-12-31');
+
+    await swipe('day-swipe', -120);
+
+    expect(screen.getByText('12月31日・今天')).toBeOnTheScreen();
+  });
+});
+
+describe('the clock', () => {
+  test('the day rolls over at Taiwan’s midnight', async () => {
+    const { clock } = await renderOn('2027-02-05', '23:59');
+
+    await act(() => clock.advanceTo('2027-02-06T00:00+08:00'));
+
+    expect(screen.getByText('正月初一')).toBeOnTheScreen();
+  });
+
+  test('resuming after midnight shows the new day, even when another was open', async () => {
+    const { clock, lifecycle } = await renderOn('2027-02-05', '21:00');
+    await press('前一天');
+
+    clock.setTime('2027-02-06T07:00+08:00');
+    await act(() => lifecycle.enterForeground());
+
+    expect(screen.getByText('2月6日・今天')).toBeOnTheScreen();
+  });
+
+  test('a device on another date is told that the date is Taiwan’s', async () => {
+    await renderApp({ now: '2027-01-23T10:00+08:00', utcOffsetMinutes: -300 });
+
+    expect(screen.getByText('這裡顯示台灣的日期，台灣現在是1月23日。')).toBeOnTheScreen();
+  });
+
+  test.each(['1899-12-31', '2101-01-01'])('a clock on %s gets a message', async (date) => {
+    await renderOn(date);
+
+    expect(screen.getByText('手機的日期好像不對')).toBeOnTheScreen();
+  });
+
+  test.each(['1899-12-31', '2101-01-01'])('every tab opens with a clock on %s', async (date) => {
+    await renderOn(date);
+
+    for (const tab of screen.getAllByRole('tab')) {
+      const name = tab.props.accessibilityLabel;
+      await press(name, 'tab');
+      expect(screen.getByRole('tab', { name })).toBeSelected();
+    }
+  });
+});
+
+describe('reading aloud', () => {
+  test('reads the dates, the worship and the almanac, without 忌祭祀', async () => {
+    const { speech } = await renderOn('2027-01-23');
+
+    await press('唸給我聽');
+
+    expect(speech.utterances).toEqual([
+      {
+        language: 'zh-TW',
+        text: '今天是1月23日，星期六，農曆十二月十六。尾牙，謝土地公，再拜地基主。接下來：送神，十二月廿四，還有 8 天。宜：嫁娶、入宅、移徙、安床、動土、修造。忌：開市、出行、訂盟、納采、作灶、探病。沖猴。',
+      },
+    ]);
+  });
+
+  test.each([
+    ['停止朗讀', 'button'],
+    ['後一天', 'button'],
+    ['月曆', 'tab'],
+  ])('stops on %s', async (name, role) => {
+    const { speech } = await renderOn('2027-01-23');
+    await press('唸給我聽');
+
+    await press(name, role);
+
+    expect(speech.isSpeaking()).toBe(false);
+  });
+
+  test('says so when the phone has no voice', async () => {
+    const { speech } = await renderOn('2027-01-23');
+    speech.hasVoice = false;
+
+    await press('唸給我聽');
+
+    expect(await screen.findByText('這支手機沒有中文語音')).toBeOnTheScreen();
+  });
+});
