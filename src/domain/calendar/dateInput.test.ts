@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createDateInput, hasLeapMonth, parseDateInput } from './dateInput';
 import { PROPERTY_OPTIONS, supportedDateArbitrary } from '../../../test/support/arbitraries';
