@@ -15,6 +15,7 @@ const TRANSFORMED_PACKAGES = [
   'arktype',
   'arkregex',
   '@ark',
+  '@sentry',
   'fast-check',
   'pure-rand',
 ];

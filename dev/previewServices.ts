@@ -1,3 +1,6 @@
+import { configurePreviewBackupFiles } from './previewBackupFiles';
+import { configurePreviewCrashReporter } from './previewCrashReporter';
+import { configurePreviewNotifications } from './previewNotifications';
 import { previewSheets } from './previewSheets';
 import { nativeClock, type Clock } from '../src/services/clock';
 import type { Services } from '../src/services/services';
@@ -33,5 +36,17 @@ export function createPreviewServices(parameters: URLSearchParams): Services {
   fakes.storage.failsReads = faults.includes('read');
   fakes.storage.failsWrites = faults.includes('write');
 
-  return { ...fakes, clock, sheets: previewSheets };
+  configurePreviewBackupFiles(fakes.backupFiles, parameters);
+  configurePreviewCrashReporter(fakes.crashReporter, parameters);
+  configurePreviewNotifications(fakes.notifications, parameters);
+
+  return {
+    ...fakes,
+    alerts: {
+      confirmDestructiveAction: async ({ title, message }) => confirm(`${title}\n${message}`),
+    },
+    clock,
+    sharing: { shareText: (text) => alert(text) },
+    sheets: previewSheets,
+  };
 }

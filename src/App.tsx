@@ -4,15 +4,29 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './services/services';
-import { AppContext } from './store/appContext';
+import { AppContext, useServices, useStores } from './store/appContext';
 import { startDeviceUpdates } from './store/deviceStore';
 import { createStores } from './store/stores';
 import { usePersistentStores } from './store/usePersistentStores';
+import { startNotificationSync } from './sync/notificationSync';
+import { startWidgetSync } from './sync/widgetSync';
 import { AppearanceProvider } from './ui/AppearanceProvider';
 
 /** Waits for the stored data, so that the first frame has the user's theme and language. */
 function LoadedApp(): ReactNode {
   const isLoaded = usePersistentStores((statuses) => statuses.every((status) => status.isLoaded));
+  const services = useServices();
+  const stores = useStores();
+
+  useEffect(() => {
+    if (!isLoaded) return undefined;
+    const stopFunctions = [
+      startNotificationSync(stores, services),
+      startWidgetSync(stores, services),
+    ];
+    return () => stopFunctions.forEach((stopSync) => stopSync());
+  }, [isLoaded, services, stores]);
+
   if (!isLoaded) return null;
   return (
     <AppearanceProvider>

@@ -9,14 +9,14 @@ const SOURCE_FONT_PATH =
   'node_modules/@expo-google-fonts/noto-serif-tc/700Bold/NotoSerifTC_700Bold.ttf';
 
 /** The content fields that screens set in the serif font. */
-const TITLE_FIELDS = ['label', 'name', 'shortName'];
+const TITLE_FIELDS = ['label', 'name', 'shortName', 'title', 'seal'];
 
 const PRINTABLE_ASCII = String.fromCharCode(...listIntegers(0x20, 0x7e));
 
 function readContentTitles(path: string): string[] {
   const titles: string[] = [];
   JSON.parse(readFileSync(path, 'utf8'), (key: string, value: unknown) => {
-    if (TITLE_FIELDS.includes(key) && typeof value === 'string') titles.push(value);
+    if (TITLE_FIELDS.includes(key)) titles.push(JSON.stringify(value));
     return value;
   });
   return titles;
@@ -30,7 +30,7 @@ export async function generateSerifFont(): Promise<GeneratedFile> {
     ...STEMS,
     ...BRANCHES,
     ...interfacePaths.map((path) => readFileSync(path, 'utf8')),
-    ...globSync('src/content/{zh-TW,en}/**/*.json').flatMap(readContentTitles),
+    ...globSync('src/content/{zh-TW,en,guides}/*.json').flatMap(readContentTitles),
   ];
   return {
     // Android names an embedded font by its file and iOS by its PostScript name; the two match.

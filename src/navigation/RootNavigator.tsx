@@ -1,15 +1,33 @@
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type Theme,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
+import { useNotificationTaps } from './useNotificationTaps';
 import { AboutScreen } from '../screens/about/AboutScreen';
+import { BackupScreen } from '../screens/backup/BackupScreen';
 import { DayEventsScreen } from '../screens/dayEvents/DayEventsScreen';
 import { EventDetailScreen } from '../screens/eventDetail/EventDetailScreen';
+import { FamilyDateEditorScreen } from '../screens/familyDateEditor/FamilyDateEditorScreen';
+import { FamilyDatesScreen } from '../screens/familyDates/FamilyDatesScreen';
+import { GlossaryScreen } from '../screens/glossary/GlossaryScreen';
 import { GoToDateScreen } from '../screens/goToDate/GoToDateScreen';
+import { GuideScreen } from '../screens/guide/GuideScreen';
+import { GuideNoteScreen } from '../screens/guideNote/GuideNoteScreen';
+import { GuideStepsScreen } from '../screens/guideSteps/GuideStepsScreen';
 import { LicensesScreen } from '../screens/licenses/LicensesScreen';
+import { OfferingEditorScreen } from '../screens/offeringEditor/OfferingEditorScreen';
+import { ReminderEditorScreen } from '../screens/reminderEditor/ReminderEditorScreen';
+import { RemindersScreen } from '../screens/reminders/RemindersScreen';
+import { ShoppingScreen } from '../screens/shopping/ShoppingScreen';
 import { TermScreen } from '../screens/term/TermScreen';
+import { WidgetsScreen } from '../screens/widgets/WidgetsScreen';
 import { useServices } from '../store/appContext';
 import { useTheme } from '../ui/useTheme';
 
@@ -17,6 +35,8 @@ const Stack = createNativeStackNavigator<StackParamList>();
 
 export function RootNavigator(): ReactNode {
   const { sheets } = useServices();
+  const navigationRef = useNavigationContainerRef<StackParamList>();
+  useNotificationTaps(navigationRef);
   const { colors, colorScheme } = useTheme();
   const navigationTheme = useMemo<Theme>(
     () => ({
@@ -28,12 +48,24 @@ export function RootNavigator(): ReactNode {
   );
 
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer ref={navigationRef} theme={navigationTheme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="DayEvents" component={DayEventsScreen} />
         <Stack.Screen name="EventDetail" component={EventDetailScreen} />
         <Stack.Screen name="GoToDate" component={GoToDateScreen} />
+        <Stack.Screen name="Guide" component={GuideScreen} />
+        <Stack.Screen name="GuideSteps" component={GuideStepsScreen} />
+        <Stack.Screen name="GuideNote" component={GuideNoteScreen} />
+        <Stack.Screen name="Glossary" component={GlossaryScreen} />
+        <Stack.Screen name="Shopping" component={ShoppingScreen} />
+        <Stack.Screen name="OfferingEditor" component={OfferingEditorScreen} />
+        <Stack.Screen name="Reminders" component={RemindersScreen} />
+        <Stack.Screen name="ReminderEditor" component={ReminderEditorScreen} />
+        <Stack.Screen name="FamilyDates" component={FamilyDatesScreen} />
+        <Stack.Screen name="FamilyDateEditor" component={FamilyDateEditorScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="Widgets" component={WidgetsScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Licenses" component={LicensesScreen} />
         <Stack.Group

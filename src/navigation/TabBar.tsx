@@ -1,5 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import Settings from 'lucide-react-native/icons/settings';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
@@ -20,6 +22,8 @@ import { useTone } from '../ui/useTone';
 const TAB_ICONS: Record<keyof TabParamList, IconSource> = {
   Today: Sun,
   Calendar: CalendarDays,
+  Guides: BookOpen,
+  DateSearch: CalendarSearch,
   Settings,
 };
 
@@ -61,7 +65,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             <View style={[styles.icon, isSelected && tintStyle]}>
               <Icon source={TAB_ICONS[name]} color={color} />
             </View>
-            <Text variant="small" color={color} isBold={isSelected} maxFontSize={maxFontSize}>
+            <Text
+              variant="small"
+              color={color}
+              isBold={isSelected}
+              isCentered
+              maxFontSize={maxFontSize}
+            >
               {labels[name]}
             </Text>
           </Pressable>
@@ -73,7 +83,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', justifyContent: 'center' },
-  tab: { alignItems: 'center', paddingTop: 4, paddingBottom: 2 },
+  tab: { alignItems: 'center', justifyContent: 'flex-start', paddingTop: 4, paddingBottom: 2 },
   icon: {
     width: 56,
     height: 32,

@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
+import { DateSearchScreen } from '../screens/dateSearch/DateSearchScreen';
+import { GuidesScreen } from '../screens/guides/GuidesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
 
@@ -18,6 +20,8 @@ export function TabNavigator(): ReactNode {
     >
       <Tab.Screen name="Today" component={TodayScreen} />
       <Tab.Screen name="Calendar" component={CalendarScreen} />
+      <Tab.Screen name="Guides" component={GuidesScreen} />
+      <Tab.Screen name="DateSearch" component={DateSearchScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

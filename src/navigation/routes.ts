@@ -2,14 +2,19 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { ActivityId } from '../domain/almanac/activityIds';
 import type { TermId } from '../domain/almanac/termIds';
 import type { IsoDate } from '../domain/calendar/isoDate';
+import type { EventRuleType } from '../domain/reminders/reminderRule';
 
 export type TabParamList = {
   /** Without `date`, the screen follows the current day. */
   Today: { date?: IsoDate } | undefined;
   /** Without `date`, the screen follows the current month. `view` defaults to `month`. */
   Calendar: { date?: IsoDate; view?: 'month' | 'year' } | undefined;
+  Guides: undefined;
+  /** `activityId` selects that activity in the form. */
+  DateSearch: { activityId?: ActivityId } | undefined;
   Settings: undefined;
 };
 
@@ -21,6 +26,22 @@ export type StackParamList = {
   /** `date` is the occurrence that the user tapped. */
   EventDetail: { eventId: string; date?: IsoDate };
   GoToDate: { date: IsoDate };
+  /** `date` is the day of the rite, for the prayer. It defaults to today. */
+  Guide: { guideId: string; date?: IsoDate };
+  GuideSteps: { guideId: string; date?: IsoDate };
+  GuideNote: { guideId: string };
+  Glossary: undefined;
+  /** The list of one guide, of every rite on one day, or of 除夕 to 初五. */
+  Shopping: { guideId: string } | { date: IsoDate } | { isNewYear: true };
+  OfferingEditor: { guideId: string };
+  Reminders: undefined;
+  /** Edits the rule `ruleId`, or else creates a rule that starts from `type` and `targetId`. */
+  ReminderEditor: { ruleId?: string; type?: EventRuleType; targetId?: string };
+  FamilyDates: undefined;
+  /** Without `familyDateId`, creates a family date. */
+  FamilyDateEditor: { familyDateId?: string };
+  Backup: undefined;
+  Widgets: undefined;
   About: undefined;
   Licenses: undefined;
 };

@@ -10,6 +10,8 @@ const settingsSchema = type({
   language: "'system' | 'zh-TW' | 'en'",
   observesFirst15: 'boolean',
   observesFeastDays: 'boolean',
+  region: "'north' | 'central' | 'south'",
+  isWelcomeDismissed: 'boolean',
 });
 
 export type Settings = typeof settingsSchema.infer;
@@ -21,6 +23,8 @@ const DEFAULT_SETTINGS: Settings = {
   language: 'system',
   observesFirst15: true,
   observesFeastDays: true,
+  region: 'north',
+  isWelcomeDismissed: false,
 };
 
 /** Each setting is one record, so an invalid value resets only that setting. */

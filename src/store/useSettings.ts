@@ -1,8 +1,10 @@
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 
 import { useStores } from './appContext';
 import type { Settings } from './settings';
+import { useRecordList } from './useRecordList';
+import { getWorshipPreferences } from './worshipPreferences';
 import type { WorshipPreferences } from '../domain/worship/worshipDays';
 
 export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {
@@ -14,11 +16,11 @@ export function useUpdateSettings(): (changes: Partial<Settings>) => Promise<voi
 }
 
 export function useWorshipPreferences(): WorshipPreferences {
-  return useStore(
-    useStores().persistent.settings,
-    useShallow(({ records }) => ({
-      observesFirst15: records.observesFirst15,
-      observesFeastDays: records.observesFeastDays,
-    })),
+  const observesFirst15 = useSetting('observesFirst15');
+  const observesFeastDays = useSetting('observesFeastDays');
+  const rules = useRecordList(useStores().persistent.reminderRules);
+  return useMemo(
+    () => getWorshipPreferences({ observesFirst15, observesFeastDays }, rules),
+    [observesFirst15, observesFeastDays, rules],
   );
 }

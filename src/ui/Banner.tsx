@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from './Button';
 import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 import { useTheme } from './useTheme';
 import { CARD_PADDING, RADIUS } from '../theme/metrics';
 
@@ -17,6 +18,7 @@ interface BannerProps {
 /** A problem that does not block the screen, with the next action. */
 export function Banner({ icon, title, message, action }: BannerProps): ReactNode {
   const { colors, tintBorderWidth } = useTheme();
+  useAnnouncement(title);
   return (
     <View
       style={[
@@ -25,7 +27,7 @@ export function Banner({ icon, title, message, action }: BannerProps): ReactNode
         { borderColor: colors.border, borderWidth: tintBorderWidth },
       ]}
     >
-      <View accessible role="alert" aria-live="polite">
+      <View accessible role="alert">
         <View style={styles.titleRow}>
           <Icon source={icon} />
           <Text isBold>{title}</Text>

@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export function FieldError({ message }: { message: string }): ReactNode {
+  useAnnouncement(message);
   return (
-    <View accessible role="alert" aria-live="polite" style={styles.row}>
+    <View accessible role="alert" style={styles.row}>
       <Icon source={CircleAlert} color="accent" />
       <Text color="accent" isBold>
         {message}

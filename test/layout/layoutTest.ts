@@ -50,7 +50,7 @@ function createDriver(page, variant) {
       storedItems = {},
       parameters = {},
     } = {}) {
-      const settings = { textSize, highContrast, ...records.settings };
+      const settings = { textSize, highContrast, isWelcomeDismissed: true, ...records.settings };
       const recordItems = Object.entries({ ...records, settings }).map(([key, value]) => [
         key,
         JSON.stringify({ version: 1, records: value }),
@@ -115,6 +115,7 @@ export const test = baseTest.extend({
       const page = await browser.newPage({ baseURL, timezoneId, viewport, colorScheme });
       const session = await page.context().newCDPSession(page);
       await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+      page.on('dialog', (dialog) => dialog.accept());
       await page.goto('/');
       await page.getByRole('tablist').waitFor();
       await provideFixture(page);

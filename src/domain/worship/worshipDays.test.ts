@@ -1,6 +1,6 @@
 import { getWorshipSummary } from './worshipDays';
 
-const BOTH_KINDS = { observesFirst15: true, observesFeastDays: true };
+const BOTH_KINDS = { observesFirst15: true, observesFeastDays: true, remindedEventIds: [] };
 
 function listCountdowns(date, preferences = BOTH_KINDS) {
   return getWorshipSummary(date, preferences).upcomingDays.map((day) => [
@@ -28,6 +28,12 @@ test('a minor event is secondary on its own day', () => {
   });
 });
 
+test('a minor event with its own reminder makes a worship day', () => {
+  const preferences = { ...BOTH_KINDS, remindedEventIds: ['qingshui-zushi-birthday'] };
+
+  expect(listCountdowns('2027-02-10', preferences)).toEqual([['qingshui-zushi-birthday', 1]]);
+});
+
 test('a monthly kind that the household does not observe is secondary', () => {
   const preferences = { ...BOTH_KINDS, observesFeastDays: false };
 
@@ -38,7 +44,7 @@ test('a monthly kind that the household does not observe is secondary', () => {
 });
 
 test('尾牙 stays a worship day for a household without 作牙', () => {
-  const preferences = { observesFirst15: false, observesFeastDays: false };
+  const preferences = { ...BOTH_KINDS, observesFirst15: false, observesFeastDays: false };
 
   expect(listCountdowns('2027-01-10', preferences)[0]).toEqual(['weiya', 13]);
 });

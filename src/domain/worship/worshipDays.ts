@@ -3,10 +3,12 @@ import { addDays, countDaysBetween, type IsoDate } from '../calendar/isoDate';
 import { toLunarDate } from '../calendar/lunarDate';
 import { iterateDates, MAX_DATE } from '../calendar/supportedRange';
 
-/** The monthly kinds that the household observes (「我家拜」). */
 export interface WorshipPreferences {
+  /** The monthly kinds that the household observes (「我家拜」). */
   observesFirst15: boolean;
   observesFeastDays: boolean;
+  /** A minor event with its own enabled reminder makes a worship day. */
+  remindedEventIds: readonly string[];
 }
 
 export interface WorshipDay {
@@ -33,7 +35,8 @@ export interface WorshipSummary {
 }
 
 export function isPrimaryEvent(event: WorshipEvent, preferences: WorshipPreferences): boolean {
-  if (event.tier !== 'monthly') return event.tier === 'major';
+  if (event.tier === 'major') return true;
+  if (event.tier === 'minor') return preferences.remindedEventIds.includes(event.id);
   return event.kind === 'first15' ? preferences.observesFirst15 : preferences.observesFeastDays;
 }
 

@@ -18,6 +18,11 @@ export const settingsStrings = defineTranslations(
     first15Hint: '拜家裡的神明和祖先。',
     feastDays: '初二、十六作牙',
     feastDaysHint: '做生意的人拜土地公。',
+    region: '金紙照哪裡的習慣',
+    regions: { north: '北部', central: '中部', south: '南部' },
+    moreTitle: '其他',
+    widgets: '桌面小工具',
+    backup: '備份與換手機',
     about: '關於這個 App',
   },
   {
@@ -37,6 +42,11 @@ export const settingsStrings = defineTranslations(
     first15Hint: 'For the deities and ancestors at home.',
     feastDays: '2nd and 16th',
     feastDaysHint: 'Earth God feasts, mainly for businesses.',
+    region: 'Region for joss paper',
+    regions: { north: 'North', central: 'Centre', south: 'South' },
+    moreTitle: 'More',
+    widgets: 'Home-screen widgets',
+    backup: 'Backup and new phone',
     about: 'About this app',
   },
 );

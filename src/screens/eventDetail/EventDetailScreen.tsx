@@ -2,6 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 
 import { listDisplayedDates } from './eventDates';
 import { formatDateRule } from './formatDateRule';
+import { ReminderToggle } from './ReminderToggle';
 import { getEventText } from '../../content/events';
 import {
   countDaysBetween,
@@ -99,6 +100,7 @@ export function EventDetailScreen({
           </Text>
           <Text>{description}</Text>
         </Card>
+        <ReminderToggle event={event} />
         {eventDates.length > 0 && (
           <>
             <SectionTitle text={strings.datesTitle} />

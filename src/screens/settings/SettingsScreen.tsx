@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ReminderSettings } from './ReminderSettings';
 import { SampleCard } from './SampleCard';
 import { settingsStrings } from '../../i18n/strings/settings';
 import type { TabScreenProps } from '../../navigation/routes';
@@ -23,7 +24,7 @@ interface ChoiceSettingProps<Name extends keyof Settings> {
   options: Record<Settings[Name] & string, string>;
 }
 
-function ChoiceSetting<Name extends 'textSize' | 'theme' | 'language'>(
+function ChoiceSetting<Name extends 'textSize' | 'theme' | 'language' | 'region'>(
   props: ChoiceSettingProps<Name>,
 ): ReactNode {
   const { name, title, options } = props;
@@ -90,8 +91,13 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
             title={strings.feastDays}
             hint={strings.feastDaysHint}
           />
+          <ChoiceSetting name="region" title={strings.region} options={strings.regions} />
         </ListCard>
+        <ReminderSettings />
+        <SectionTitle text={strings.moreTitle} />
         <ListCard>
+          <ListRow title={strings.widgets} onPress={() => navigation.navigate('Widgets')} />
+          <ListRow title={strings.backup} onPress={() => navigation.navigate('Backup')} />
           <ListRow title={strings.about} onPress={() => navigation.navigate('About')} />
         </ListCard>
       </ScrollBody>

@@ -7,9 +7,11 @@ import { composeDaySpeech } from './composeDaySpeech';
 import { DateBlock } from './DateBlock';
 import { DayFactsCard } from './DayFactsCard';
 import { DayHeader } from './DayHeader';
+import { FamilySection } from './FamilySection';
 import { HoursSection } from './HoursSection';
 import { SpiritsSection } from './SpiritsSection';
 import { TaiSuiSection } from './TaiSuiSection';
+import { WelcomeCard } from './WelcomeCard';
 import { WorshipCard } from './WorshipCard';
 import { getAlmanacDay } from '../../domain/almanac/almanacDay';
 import { addDays, type IsoDate } from '../../domain/calendar/isoDate';
@@ -88,6 +90,7 @@ export function DayView({ date, onSelectDate }: DayViewProps): ReactNode {
         )}
         <SwipeArea testID="day-swipe" onSwipe={stepDate} style={styles.sections}>
           <WorshipCard date={date} isToday={isToday} summary={summary} />
+          {isToday && <WelcomeCard />}
           <Card style={styles.almanacCard}>
             <DateBlock day={day} />
             <Divider />
@@ -101,6 +104,7 @@ export function DayView({ date, onSelectDate }: DayViewProps): ReactNode {
             />
           </Card>
           <DayFactsCard day={day} />
+          <FamilySection day={day} />
           <HoursSection day={day} isToday={isToday} />
           <SpiritsSection day={day} />
           <TaiSuiSection day={day} />

@@ -1,0 +1,7 @@
+import type { FakeNotifications } from '../test/fakes/fakeNotifications';
+
+/** Applies the page's query `parameters` to the fake. */
+export function configurePreviewNotifications(
+  fake: FakeNotifications,
+  parameters: URLSearchParams,
+): void {}

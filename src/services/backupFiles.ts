@@ -1,0 +1,5 @@
+export type BackupFiles = object;
+
+export function createNativeBackupFiles(): BackupFiles {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function OfferingChecklist({ guideId }: { guideId: string }): ReactNode {
+  return null;
+}

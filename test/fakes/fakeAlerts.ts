@@ -1,0 +1,19 @@
+import type { Alerts, Confirmation } from '../../src/services/alerts';
+
+export interface FakeAlerts extends Alerts {
+  /** The answer to every confirmation. */
+  confirms: boolean;
+  confirmations: Confirmation[];
+}
+
+export function createFakeAlerts(): FakeAlerts {
+  const alerts: FakeAlerts = {
+    confirms: true,
+    confirmations: [],
+    async confirmDestructiveAction(confirmation) {
+      alerts.confirmations.push(confirmation);
+      return alerts.confirms;
+    },
+  };
+  return alerts;
+}
