@@ -22,6 +22,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    // Without exact alarms, Android can deliver a reminder an hour late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.USE_EXACT_ALARM'],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -31,6 +33,8 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-font', { fonts: ['./assets/fonts/NotoSerifTC-Bold.ttf'] }],
     ['expo-localization', { supportedLocales: { ios: ['zh-Hant', 'en'] } }],
+    ['expo-notifications', { enableRemoteNotifications: false }],
+    './plugins/withWidgets',
   ],
 };
 

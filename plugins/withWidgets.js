@@ -1,0 +1,4 @@
+/** @type {import('expo/config-plugins').ConfigPlugin} */
+const withWidgets = (config) => config;
+
+module.exports = withWidgets;
