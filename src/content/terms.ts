@@ -4,11 +4,13 @@ import enActivities from './en/activities.json';
 import enConcepts from './en/concepts.json';
 import enDayOfficers from './en/day-officers.json';
 import enMarkers from './en/markers.json';
+import enPapers from './en/papers.json';
 import enSolarTerms from './en/solar-terms.json';
 import zhActivities from './zh-TW/activities.json';
 import zhConcepts from './zh-TW/concepts.json';
 import zhDayOfficers from './zh-TW/day-officers.json';
 import zhMarkers from './zh-TW/markers.json';
+import zhPapers from './zh-TW/papers.json';
 import zhSolarTerms from './zh-TW/solar-terms.json';
 
 export interface TermText {
@@ -23,8 +25,22 @@ export interface TermText {
 }
 
 const TERM_TEXTS: Record<Language, Record<TermId, TermText>> = {
-  'zh-TW': { ...zhActivities, ...zhDayOfficers, ...zhSolarTerms, ...zhMarkers, ...zhConcepts },
-  en: { ...enActivities, ...enDayOfficers, ...enSolarTerms, ...enMarkers, ...enConcepts },
+  'zh-TW': {
+    ...zhActivities,
+    ...zhDayOfficers,
+    ...zhSolarTerms,
+    ...zhMarkers,
+    ...zhConcepts,
+    ...zhPapers,
+  },
+  en: {
+    ...enActivities,
+    ...enDayOfficers,
+    ...enSolarTerms,
+    ...enMarkers,
+    ...enConcepts,
+    ...enPapers,
+  },
 };
 
 export function getTermText(termId: TermId, language: Language): TermText {

@@ -3,6 +3,7 @@ import type { DayOfficerId } from './dayOfficers';
 import type { SpiritId } from './daySpirits';
 import type { MarkerId } from './markers';
 import type { SolarTermId } from '../calendar/solarTermIds';
+import type { PaperId } from '../worship/papers';
 
 export type ConceptId =
   | 'favourable'
@@ -18,5 +19,5 @@ export type ConceptId =
   | SpiritId
   | 'tai-sui';
 
-/** Everything that has an explanation. Ids are unique across the five groups. */
-export type TermId = ActivityTermId | DayOfficerId | SolarTermId | MarkerId | ConceptId;
+/** Everything that has an explanation. Ids are unique across the groups. */
+export type TermId = ActivityTermId | DayOfficerId | SolarTermId | MarkerId | ConceptId | PaperId;
