@@ -57,7 +57,7 @@ function formatSolarTermStart(term: SolarTerm): string {
   const uncorrectedDate = toIsoDate(term.getSolarDay());
   const date = SOLAR_TERM_CORRECTIONS[uncorrectedDate] ?? uncorrectedDate;
   const time = term.getJulianDay().getSolarTime();
-  if (toIsoDate(time.getSolarDay()) !== date) return date;
+  if (toIsoDate(time.getSolarDay()) !== date) return `${date} --:--`;
 
   const exactMinute = time.getHour() * 60 + time.getMinute() + time.getSecond() / 60;
   const minuteOfDay = Math.min(Math.round(exactMinute), LAST_MINUTE_OF_DAY);
@@ -69,7 +69,7 @@ function formatSolarTermRow(year: number): string {
   const starts = listIntegers(1, 24).map((index) =>
     formatSolarTermStart(SolarTerm.fromIndex(year, index)),
   );
-  return `  ${formatStringArray(starts)},`;
+  return `  '${starts.join(', ')}',`;
 }
 
 export function generateSolarTermStarts(): GeneratedFile {
@@ -79,10 +79,10 @@ export function generateSolarTermStarts(): GeneratedFile {
 export const FIRST_SOLAR_TERM_YEAR = ${YEARS[0]};
 
 /**
- * One row a year, from 小寒 to 冬至, in UTC+8. An entry has no time when the computed instant is
- * not on the published date.
+ * One row a year, from 小寒 to 冬至, in UTC+8. The time is --:-- when the computed instant is not
+ * on the published date. A row is one string of aligned columns; 4,872 separate ones load slowly.
  */
-export const SOLAR_TERM_STARTS: readonly (readonly string[])[] = [
+export const SOLAR_TERM_STARTS: readonly string[] = [
 ${YEARS.map(formatSolarTermRow).join('\n')}
 ];
 `,

@@ -10,14 +10,21 @@ export interface SolarTermPeriod {
   startTime: string | null;
 }
 
+const COLUMN_WIDTH = 'YYYY-MM-DD HH:mm, '.length;
+
+/** A month's first term starts before this day, and its second term after it. */
+const MID_MONTH_DAY = 15;
+
 /** `termIndex` -1 is 冬至 of the year before `year`. */
 function getPeriodByIndex(year: number, termIndex: number): SolarTermPeriod {
   if (termIndex < 0) return getPeriodByIndex(year - 1, termIndex + SOLAR_TERM_IDS.length);
-  const start = getItemAt(getItemAt(SOLAR_TERM_STARTS, year - FIRST_SOLAR_TERM_YEAR), termIndex);
+  const row = getItemAt(SOLAR_TERM_STARTS, year - FIRST_SOLAR_TERM_YEAR);
+  const column = row.slice(termIndex * COLUMN_WIDTH);
+  const time = column.slice(11, 16);
   return {
     id: getItemAt(SOLAR_TERM_IDS, termIndex),
-    startDate: start.slice(0, 10),
-    startTime: start.slice(11) || null,
+    startDate: column.slice(0, 10),
+    startTime: time === '--:--' ? null : time,
   };
 }
 
@@ -29,16 +36,16 @@ export function getSolarTermsOfMonth(date: IsoDate): [SolarTermPeriod, SolarTerm
 
 /** Returns the latest solar term that starts on or before `date`. */
 export function getSolarTermPeriod(date: IsoDate): SolarTermPeriod {
-  const [firstTerm, secondTerm] = getSolarTermsOfMonth(date);
-  if (date >= secondTerm.startDate) return secondTerm;
-  if (date >= firstTerm.startDate) return firstTerm;
-  const { year, month } = getDateParts(date);
-  return getPeriodByIndex(year, month * 2 - 3);
+  const { year, month, day } = getDateParts(date);
+  const termIndex = month * 2 - (day < MID_MONTH_DAY ? 2 : 1);
+  const period = getPeriodByIndex(year, termIndex);
+  return period.startDate <= date ? period : getPeriodByIndex(year, termIndex - 1);
 }
 
 /** Returns the solar term that starts on `date`, or null. */
 export function findStartingSolarTerm(date: IsoDate): SolarTermId | null {
-  return getSolarTermsOfMonth(date).find((term) => term.startDate === date)?.id ?? null;
+  const { id, startDate } = getSolarTermPeriod(date);
+  return startDate === date ? id : null;
 }
 
 /** Returns the branch index (子 = 0) of the solar month that contains the term `termId`. */
