@@ -1,7 +1,17 @@
 import type { FakeNotifications } from '../test/fakes/fakeNotifications';
 
-/** Applies the page's query `parameters` to the fake. */
+/**
+ * Applies the page's query `parameters` to the fake: `notifications` is `granted` or `denied`, and
+ * `fault` can list `no-exact-alarms` and `schedule`.
+ */
 export function configurePreviewNotifications(
   fake: FakeNotifications,
   parameters: URLSearchParams,
-): void {}
+): void {
+  const permission = parameters.get('notifications');
+  if (permission === 'granted' || permission === 'denied') fake.permission = permission;
+
+  const faults = parameters.get('fault')?.split(',') ?? [];
+  fake.hasExactAlarmPermission = !faults.includes('no-exact-alarms');
+  if (faults.includes('schedule')) fake.maxScheduleCallCount = 0;
+}

@@ -1,6 +1,8 @@
 import { createDeviceStore, type DeviceStore } from './deviceStore';
 import { FAMILY_DATES_FORMAT } from './familyDates';
 import { GUIDE_NOTES_FORMAT } from './guideNotes';
+import { NOTIFICATION_SCHEDULE_FORMAT, type NotificationSchedule } from './notificationSchedule';
+import { createNotificationStatusStore, type NotificationStatusStore } from './notificationStatus';
 import {
   CUSTOM_OFFERINGS_FORMAT,
   HIDDEN_OFFERINGS_FORMAT,
@@ -18,6 +20,9 @@ import type { Services } from '../services/services';
 
 export interface Stores {
   device: DeviceStore;
+  notificationStatus: NotificationStatusStore;
+  /** Derived from the rules, so launch does not wait for it and its loss is not reported. */
+  notificationSchedule: PersistentStore<NotificationSchedule>;
   /** App loads each of these at launch, and StorageBanner reports their problems. */
   persistent: {
     settings: PersistentStore<Settings>;
@@ -34,6 +39,8 @@ export function createStores(services: Services): Stores {
   const { storage } = services;
   return {
     device: createDeviceStore(services),
+    notificationStatus: createNotificationStatusStore(services.notifications),
+    notificationSchedule: createPersistentStore(storage, NOTIFICATION_SCHEDULE_FORMAT),
     persistent: {
       settings: createPersistentStore(storage, SETTINGS_FORMAT),
       offeringChecks: createPersistentStore(storage, OFFERING_CHECKS_FORMAT),

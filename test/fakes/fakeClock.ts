@@ -5,6 +5,8 @@ export interface FakeClock extends Clock {
   setTime(instant: string): void;
   /** Sets the time and runs the timers that are then due. */
   advanceTo(instant: string): void;
+  /** Moves the device to another time zone. */
+  setUtcOffset(utcOffsetMinutes: number): void;
 }
 
 interface Timer {
@@ -12,12 +14,18 @@ interface Timer {
   callback: () => void;
 }
 
-export function createFakeClock(initialInstant: string, utcOffsetMinutes = 480): FakeClock {
+export function createFakeClock(initialInstant: string, initialUtcOffsetMinutes = 480): FakeClock {
+  let utcOffsetMinutes = initialUtcOffsetMinutes;
   let currentTime = Date.parse(initialInstant);
   const timers = new Set<Timer>();
   return {
     getNow: () => new Date(currentTime),
     getUtcOffsetMinutes: () => utcOffsetMinutes,
+    createLocalInstant: (date, time) =>
+      new Date(Date.parse(`${date}T${time}Z`) - utcOffsetMinutes * 60_000),
+    setUtcOffset(minutes) {
+      utcOffsetMinutes = minutes;
+    },
     startTimer(delayMilliseconds, callback) {
       const timer = { dueTime: currentTime + delayMilliseconds, callback };
       timers.add(timer);

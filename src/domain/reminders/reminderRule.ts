@@ -19,3 +19,10 @@ export interface ReminderRule extends ReminderTiming {
   targetId: string | null;
   enabled: boolean;
 }
+
+export const MAX_DAYS_AHEAD = 7;
+
+/** A festival takes more shopping and cooking, so its reminder comes earlier. */
+export function getDefaultTiming(type: ReminderRule['type']): ReminderTiming {
+  return { daysAhead: type === 'festival' ? 3 : 1, time: '08:00' };
+}
