@@ -1,0 +1,36 @@
+import { defineTranslations } from '../translations';
+
+export const offeringStrings = defineTranslations(
+  {
+    checklistTitle: '要準備的東西',
+    shoppingMode: '採買模式',
+    formatRemaining: (count: number) => `還差 ${count} 樣`,
+    finished: '都買齊了',
+    editList: '增減項目',
+    emptyTitle: '清單是空的',
+    emptyMessage: '項目都隱藏起來了。可以把它們放回來，或加上自己要買的。',
+    reset: { label: '清除勾選', shortLabel: '清除' },
+    undoReset: { label: '復原勾選', shortLabel: '復原' },
+    resetAnnouncement: '勾選清除了，按錯可以復原',
+    staleTitle: '要重新開始嗎？',
+    formatStaleMessage: (guideTitles: string) => `「${guideTitles}」的勾是一個多星期前打的。`,
+    startAgain: '重新開始',
+    keepTicks: '留著',
+  },
+  {
+    checklistTitle: 'What to prepare',
+    shoppingMode: 'Shopping mode',
+    formatRemaining: (count) => `${count} remaining`,
+    finished: 'All bought',
+    editList: 'Edit list',
+    emptyTitle: 'The list is empty',
+    emptyMessage: 'Every item is hidden. Bring some back, or add your own.',
+    reset: { label: 'Reset ticks', shortLabel: 'Reset' },
+    undoReset: { label: 'Undo reset', shortLabel: 'Undo' },
+    resetAnnouncement: 'Ticks reset. You can undo this.',
+    staleTitle: 'Start again?',
+    formatStaleMessage: (guideTitles) => `The ticks for ${guideTitles} are over a week old.`,
+    startAgain: 'Start again',
+    keepTicks: 'Keep ticks',
+  },
+);
