@@ -6,12 +6,14 @@ import enDayOfficers from './en/day-officers.json';
 import enMarkers from './en/markers.json';
 import enPapers from './en/papers.json';
 import enSolarTerms from './en/solar-terms.json';
+import enWorshipTerms from './en/worship-terms.json';
 import zhActivities from './zh-TW/activities.json';
 import zhConcepts from './zh-TW/concepts.json';
 import zhDayOfficers from './zh-TW/day-officers.json';
 import zhMarkers from './zh-TW/markers.json';
 import zhPapers from './zh-TW/papers.json';
 import zhSolarTerms from './zh-TW/solar-terms.json';
+import zhWorshipTerms from './zh-TW/worship-terms.json';
 
 export interface TermText {
   label: string;
@@ -31,6 +33,7 @@ const TERM_TEXTS: Record<Language, Record<TermId, TermText>> = {
     ...zhSolarTerms,
     ...zhMarkers,
     ...zhConcepts,
+    ...zhWorshipTerms,
     ...zhPapers,
   },
   en: {
@@ -39,6 +42,7 @@ const TERM_TEXTS: Record<Language, Record<TermId, TermText>> = {
     ...enSolarTerms,
     ...enMarkers,
     ...enConcepts,
+    ...enWorshipTerms,
     ...enPapers,
   },
 };
