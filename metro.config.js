@@ -1,0 +1,7 @@
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
+
+// Adds the debug ids that match a crash report to its source map, and omits Sentry's web features.
+module.exports = getSentryExpoConfig(__dirname, {
+  includeWebFeedback: false,
+  includeWebReplay: false,
+});
