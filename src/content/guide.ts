@@ -3,13 +3,30 @@ import type { PaperId, Region } from '../domain/worship/papers';
 
 export type LocalizedText = Record<Language, string>;
 
-export type GuideOccasion = 'routine' | 'homeAndBusiness' | 'newYear' | 'festival' | 'deity';
+/** In library order. */
+export const GUIDE_OCCASIONS = [
+  'routine',
+  'homeAndBusiness',
+  'newYear',
+  'festival',
+  'deity',
+] as const;
 
+export type GuideOccasion = (typeof GUIDE_OCCASIONS)[number];
+
+/** Each kind has its own drawing in the table diagram. */
 // prettier-ignore
-export type TableItemKind =
-  | 'censer' | 'candle' | 'flowers' | 'tea' | 'wine' | 'water' | 'fruit' | 'meat' | 'dish' | 'rice'
-  | 'bento' | 'cake' | 'tangyuan' | 'sweets' | 'noodles' | 'zongzi' | 'chopsticks' | 'paper'
-  | 'basin' | 'goods' | 'lantern' | 'sugarcane' | 'vegetables' | 'document' | 'cosmetics';
+export const TABLE_ITEM_KINDS = [
+  'censer', 'candle', 'lantern', 'flowers', 'paper', 'document',
+  'tea', 'wine', 'water', 'drinks', 'chopsticks',
+  'meat', 'chicken', 'pork', 'fish', 'eggs', 'dish', 'rice', 'bento', 'noodles', 'zongzi',
+  'cake', 'slicedCake', 'turtleCake', 'mooncake', 'buns', 'peachBuns', 'tangyuan', 'sweets',
+  'fruit', 'pomelo', 'driedFruit', 'peanuts', 'sugarcane',
+  'vegetables', 'radish', 'springOnion', 'celery',
+  'goods', 'basin', 'cosmetics', 'mirror', 'comb', 'thread', 'coins',
+] as const;
+
+export type TableItemKind = (typeof TABLE_ITEM_KINDS)[number];
 
 export interface TableItem {
   kind: TableItemKind;
@@ -43,6 +60,8 @@ export interface PaperSet extends Record<Region, PaperId[]> {
 
 export interface Prayer {
   recipient: LocalizedText;
+  /** The step at which it is said, counted from 1. */
+  stepNumber: number;
   /** Holds `{lunarDate}`, and blanks in square brackets that the speaker fills in. */
   text: LocalizedText;
 }

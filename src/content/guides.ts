@@ -1,4 +1,7 @@
+import { searchEventIds } from './events';
 import type { Guide } from './guide';
+import { normalizeSearchText } from '../domain/textSearch';
+import { getWorshipEventById } from '../domain/worship/worshipEvents';
 
 /** In library order. */
 const GUIDE_LOADERS: Record<string, () => Guide> = {
@@ -40,4 +43,32 @@ export function getGuide(guideId: string): Guide {
   const loadGuide = GUIDE_LOADERS[guideId];
   if (!loadGuide) throw new RangeError(`guideId must be one of GUIDE_IDS, received ${guideId}`);
   return loadGuide();
+}
+
+function listSearchTexts({ title, summary, aliases }: Guide): string[] {
+  return [title, summary, aliases]
+    .flatMap((texts) => Object.values(texts).flat())
+    .map(normalizeSearchText);
+}
+
+/**
+ * Returns the guides whose title, summary or alias, in either language, contains `query`, then the
+ * main guide of each matching event. If there are none, `query` is treated as a sentence
+ * (搬家要拜什麼), and the result is the guides with a title or alias that it contains.
+ */
+export function searchGuideIds(query: string): string[] {
+  const normalizedQuery = normalizeSearchText(query);
+  const filterGuideIds = (isMatch: (text: string) => boolean): string[] =>
+    GUIDE_IDS.filter((guideId) => listSearchTexts(getGuide(guideId)).some(isMatch));
+
+  const guideIds = new Set([
+    ...filterGuideIds((text) => text === normalizedQuery),
+    ...filterGuideIds((text) => text.includes(normalizedQuery)),
+    ...[...searchEventIds(query)].flatMap((eventId) =>
+      getWorshipEventById(eventId).guideIds.slice(0, 1),
+    ),
+  ]);
+  return guideIds.size > 0
+    ? [...guideIds]
+    : filterGuideIds((text) => normalizedQuery.includes(text));
 }

@@ -19,7 +19,10 @@ export const worshipStrings = defineTranslations(
     noUpcomingDays: '農民曆收錄到 2100 年底，後面沒有拜拜的日子了。',
     openEvent: '看由來和日期',
     dayEventsTitle: '這天的拜拜',
-    openDayEvents: '看這天的拜拜',
+    howToWorship: '怎麼拜',
+    whatToBuy: '要買什麼',
+    formatShoppingList: (date: string) => `${date}的採買清單`,
+    originsTitle: '由來和日期',
   },
   {
     todayHeading: 'What to worship today',
@@ -37,6 +40,9 @@ export const worshipStrings = defineTranslations(
     noUpcomingDays: 'The almanac ends with 2100, and has no later worship day.',
     openEvent: 'About this day',
     dayEventsTitle: 'This day’s worship',
-    openDayEvents: 'See this day’s worship',
+    howToWorship: 'What to do',
+    whatToBuy: 'What to buy',
+    formatShoppingList: (date) => `Shopping list for ${date}`,
+    originsTitle: 'Origins and dates',
   },
 );

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { getEventText } from '../../content/events';
 import { getWeekday } from '../../domain/calendar/isoDate';
 import { toLunarDate } from '../../domain/calendar/lunarDate';
-import { isPrimaryEvent } from '../../domain/worship/worshipDays';
+import { listGuideIds } from '../../domain/worship/eventGuides';
+import { findWorshipDay, isPrimaryEvent } from '../../domain/worship/worshipDays';
 import { getWorshipEvents } from '../../domain/worship/worshipEvents';
 import { dateFormats } from '../../i18n/dates/dateFormats';
 import { worshipStrings } from '../../i18n/strings/worship';
@@ -13,17 +14,21 @@ import { Card, ListCard } from '../../ui/Card';
 import { StackHeader } from '../../ui/Header';
 import { Headline } from '../../ui/Headline';
 import { ListRow } from '../../ui/ListRow';
+import { RiteLinks } from '../../ui/RiteLinks';
 import { Screen } from '../../ui/Screen';
 import { ScrollBody } from '../../ui/ScrollBody';
+import { SectionTitle } from '../../ui/SectionTitle';
 import { useLanguage, useStrings } from '../../ui/useLanguage';
 
-/** Lists the events of a day that has several. */
+/** Lists the guides and the events of a day that has several of either. */
 export function DayEventsScreen({ navigation, route }: StackScreenProps<'DayEvents'>): ReactNode {
   const { date } = route.params;
   const language = useLanguage();
   const strings = useStrings(worshipStrings);
   const format = useStrings(dateFormats);
   const preferences = useWorshipPreferences();
+  const events = getWorshipEvents(date);
+  const guideIds = listGuideIds(findWorshipDay(date, preferences)?.primaryEvents ?? events);
   return (
     <Screen header={<StackHeader title={strings.dayEventsTitle} />}>
       <ScrollBody>
@@ -34,8 +39,10 @@ export function DayEventsScreen({ navigation, route }: StackScreenProps<'DayEven
             subtitle={format.formatWeekday(getWeekday(date))}
           />
         </Card>
+        <RiteLinks guideIds={guideIds} date={date} />
+        <SectionTitle text={strings.originsTitle} />
         <ListCard>
-          {getWorshipEvents(date).map((event) => (
+          {events.map((event) => (
             <ListRow
               key={event.id}
               title={getEventText(event.id, language).name}

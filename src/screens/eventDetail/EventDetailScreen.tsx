@@ -22,6 +22,7 @@ import { StackHeader } from '../../ui/Header';
 import { Headline } from '../../ui/Headline';
 import { ListRow } from '../../ui/ListRow';
 import { Note } from '../../ui/Note';
+import { RiteLinks } from '../../ui/RiteLinks';
 import { Screen } from '../../ui/Screen';
 import { ScrollBody } from '../../ui/ScrollBody';
 import { SectionTitle } from '../../ui/SectionTitle';
@@ -46,6 +47,9 @@ export function EventDetailScreen({
     [event, today, selectedDate],
   );
 
+  const nextDate = eventDates.find((eventDate) => eventDate >= today);
+  const riteDate = selectedDate ?? nextDate;
+
   function openDay(date: IsoDate): void {
     navigation.popTo('Tabs', { screen: 'Today', params: { date } });
   }
@@ -54,7 +58,7 @@ export function EventDetailScreen({
     const weekday = format.formatWeekday(getWeekday(date));
     const yearName = strings.relativeYears[getDateParts(date).year - getDateParts(today).year];
     const daysUntil = countDaysBetween(today, date);
-    const isNearest = date === eventDates.find((eventDate) => eventDate >= today);
+    const isNearest = date === nextDate;
     return (
       <ListRow
         key={date}
@@ -100,6 +104,7 @@ export function EventDetailScreen({
           </Text>
           <Text>{description}</Text>
         </Card>
+        <RiteLinks guideIds={event.guideIds} date={riteDate} />
         <ReminderToggle event={event} />
         {eventDates.length > 0 && (
           <>

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Moon from 'lucide-react-native/icons/moon';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { UpcomingRow } from './UpcomingRow';
+import { WorshipDayBlock } from './WorshipDayBlock';
 import { getEventText } from '../../content/events';
 import type { IsoDate } from '../../domain/calendar/isoDate';
 import type { WorshipSummary } from '../../domain/worship/worshipDays';
@@ -13,10 +13,8 @@ import { getWorshipEvents, type WorshipEvent } from '../../domain/worship/worshi
 import { dateFormats } from '../../i18n/dates/dateFormats';
 import { commonStrings } from '../../i18n/strings/common';
 import { worshipStrings } from '../../i18n/strings/worship';
-import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Divider } from '../../ui/Divider';
-import { Headline } from '../../ui/Headline';
 import { Icon } from '../../ui/Icon';
 import { Pressable } from '../../ui/Pressable';
 import { Text } from '../../ui/Text';
@@ -50,39 +48,6 @@ export function WorshipCard({ date, isToday, summary }: WorshipCardProps): React
     }
   }
 
-  function renderWorshipDay([leadEvent, ...otherPrimaryEvents]: [
-    WorshipEvent,
-    ...WorshipEvent[],
-  ]): ReactNode {
-    const { shortName, action } = getEventText(leadEvent.id, language);
-    const otherEvents = [...otherPrimaryEvents, ...secondaryEvents];
-    return (
-      <View style={styles.worshipDay}>
-        <Headline
-          heading={isToday ? strings.todayHeading : strings.formatDateHeading(monthDay)}
-          title={shortName}
-          subtitle={action}
-        />
-        {otherEvents.length > 0 && (
-          <Text variant="caption" color="onPrimary">
-            {strings.formatSameDay(formatNames(otherEvents))}
-          </Text>
-        )}
-        {isFeastBeforeTouya && (
-          <Text variant="caption" color="onPrimary">
-            {strings.feastBeforeTouyaNote}
-          </Text>
-        )}
-        <Button
-          variant="gold"
-          icon={BookOpen}
-          label={otherEvents.length > 0 ? strings.openDayEvents : strings.openEvent}
-          onPress={() => openEvents(date)}
-        />
-      </View>
-    );
-  }
-
   function renderEveNote(event: WorshipEvent): ReactNode {
     const { eveNote = '' } = getEventText(event.id, language);
     return (
@@ -113,7 +78,13 @@ export function WorshipCard({ date, isToday, summary }: WorshipCardProps): React
   return (
     <Card tone="primary" style={styles.card}>
       {worshipDay ? (
-        renderWorshipDay(worshipDay.primaryEvents)
+        <WorshipDayBlock
+          worshipDay={worshipDay}
+          heading={isToday ? strings.todayHeading : strings.formatDateHeading(monthDay)}
+          sameDayNames={formatNames([...worshipDay.primaryEvents.slice(1), ...secondaryEvents])}
+          isFeastBeforeTouya={isFeastBeforeTouya}
+          onOpenEvents={() => openEvents(date)}
+        />
       ) : (
         <Text variant="label" color="secondary" role="heading">
           {isToday ? strings.upcomingHeading : strings.formatUpcomingHeading(monthDay)}
@@ -143,7 +114,6 @@ export function WorshipCard({ date, isToday, summary }: WorshipCardProps): React
 
 const styles = StyleSheet.create({
   card: { paddingTop: 12, paddingBottom: 0 },
-  worshipDay: { gap: 6, paddingBottom: 12 },
   eveNote: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingBottom: 10 },
   secondaryRow: {
     flexDirection: 'row',

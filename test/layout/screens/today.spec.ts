@@ -50,7 +50,7 @@ test('a phone without a voice', async ({ app }) => {
 
 test('the list of a day with several events', async ({ app }) => {
   await app.launch({ now: '2027-09-15T10:00' });
-  await app.press(worshipStrings[app.language].openDayEvents);
+  await app.press(worshipStrings[app.language].howToWorship);
   await app.checkScreen('day-events');
 });
 

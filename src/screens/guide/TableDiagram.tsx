@@ -1,0 +1,124 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Footprints from 'lucide-react-native/icons/footprints';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { formatTableItem, TableItemCell } from './TableItemCell';
+import type { OfferingTable, TableItem } from '../../content/guide';
+import { commonStrings } from '../../i18n/strings/common';
+import { guideStrings } from '../../i18n/strings/guide';
+import { speechStrings } from '../../i18n/strings/speech';
+import { CARD_PADDING, RADIUS } from '../../theme/metrics';
+import { getFittingFontSize } from '../../theme/typography';
+import { Card } from '../../ui/Card';
+import { CardText } from '../../ui/CardText';
+import { Icon } from '../../ui/Icon';
+import { useCardContentWidth } from '../../ui/useContentWidth';
+import { useLanguage, useStrings } from '../../ui/useLanguage';
+import { useTheme } from '../../ui/useTheme';
+
+/** How far the table extends into the card's padding on each side. */
+const TABLE_OVERHANG = CARD_PADDING / 2;
+/** The table's padding and frame on each side. */
+const TABLE_INSET = 7;
+const ICON_INDENT = 32;
+/** The apron and legs, in a box of 320 × 24 that stretches to the table's width. */
+const TABLE_FRONT = 'M14 0h292v24h-12q0-15-16-15h-92q-12 0-26 7-14-7-26-7H42q-16 0-16 15H14z';
+
+/**
+ * Draws an offering table as the worshipper sees it. The labels cannot grow beyond their cells,
+ * so at a large text size the text alternative is shown too.
+ */
+export function TableDiagram({ table }: { table: OfferingTable }): ReactNode {
+  const language = useLanguage();
+  const strings = useStrings(guideStrings);
+  const { joinItems } = useStrings(commonStrings);
+  const { joinSentences } = useStrings(speechStrings);
+  const { colors, isLargeText } = useTheme();
+  const { title, facing, rows } = table;
+
+  const tableWidth = useCardContentWidth() + 2 * TABLE_OVERHANG;
+  const columnCount = Math.max(3, ...rows.map((row) => row.length));
+  const cellWidth = Math.floor((tableWidth - 2 * TABLE_INSET) / columnCount);
+  const maxFontSize = Math.min(
+    ...rows.flat().map(({ label }) => getFittingFontSize(label[language], cellWidth - 4)),
+  );
+
+  function getRowName(rowIndex: number): string {
+    if (rowIndex === 0) return strings.tableRows.far;
+    return rowIndex === rows.length - 1
+      ? strings.tableRows.near
+      : strings.formatTableRow(rowIndex + 1);
+  }
+
+  function describeRow(row: TableItem[], rowIndex: number): string {
+    const items = row.map(({ label, count }) => formatTableItem(label[language], count));
+    return strings.formatLabelledText(getRowName(rowIndex), joinItems(items));
+  }
+
+  const rowDescriptions = rows.map(describeRow);
+  return (
+    <Card style={styles.card}>
+      {title && <CardText text={title[language]} variant="rowTitle" role="heading" isCentered />}
+      <View
+        accessible
+        role="img"
+        aria-label={joinSentences([facing[language], strings.tableOrder, ...rowDescriptions])}
+        style={styles.diagram}
+      >
+        <View style={styles.caption}>
+          <Icon source={ArrowUp} color="accent" />
+          <CardText text={facing[language]} indent={ICON_INDENT} color="accent" isBold />
+        </View>
+        <View style={{ width: tableWidth }}>
+          <View style={[styles.tabletop, { backgroundColor: colors.primary }]}>
+            <View style={[styles.frame, { borderColor: colors.secondary }]} />
+            {rows.map((row, rowIndex) => (
+              <View key={rowIndex} style={styles.row}>
+                {row.map((item, index) => (
+                  <TableItemCell
+                    key={index}
+                    item={item}
+                    width={cellWidth}
+                    maxFontSize={maxFontSize}
+                  />
+                ))}
+              </View>
+            ))}
+          </View>
+          <Svg width={tableWidth} height={24} viewBox="0 0 320 24" preserveAspectRatio="none">
+            <Path d={TABLE_FRONT} fill={colors.primary} />
+            <Path d="M14 0h292v3H14z" fill={colors.onSecondary} />
+          </Svg>
+        </View>
+        <View style={styles.caption}>
+          <Icon source={Footprints} color="textSecondary" />
+          <CardText text={strings.standHere} indent={ICON_INDENT} color="textSecondary" isBold />
+        </View>
+      </View>
+      {isLargeText && (
+        <View aria-hidden style={styles.card}>
+          {rowDescriptions.map((description) => (
+            <CardText key={description} text={description} />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 8 },
+  diagram: { alignItems: 'center', gap: 4, marginHorizontal: -TABLE_OVERHANG },
+  caption: { flexDirection: 'row', alignItems: 'center', gap: 4, maxWidth: '100%' },
+  tabletop: { gap: 12, paddingVertical: 20, borderRadius: RADIUS.button },
+  frame: {
+    position: 'absolute',
+    inset: 5,
+    borderWidth: 1,
+    borderRadius: RADIUS.button - 5,
+    opacity: 0.6,
+  },
+  row: { flexDirection: 'row', justifyContent: 'center' },
+});

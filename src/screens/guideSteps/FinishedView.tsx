@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { guideStepsStrings } from '../../i18n/strings/guideSteps';
+import { Card } from '../../ui/Card';
+import { CardText } from '../../ui/CardText';
+import { Censer } from '../../ui/Censer';
+import { useStrings } from '../../ui/useLanguage';
+
+export function FinishedView(): ReactNode {
+  const strings = useStrings(guideStepsStrings);
+  return (
+    <>
+      <Card tone="primary" style={styles.card}>
+        <Censer size={144} />
+        <CardText
+          text={strings.finishedTitle}
+          variant="display"
+          color="onPrimary"
+          role="heading"
+          isCentered
+        />
+        <CardText text={strings.finishedWish} variant="sectionTitle" color="secondary" isCentered />
+      </Card>
+      <Card>
+        <CardText text={strings.finishedAdvice} variant="rowTitle" />
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ card: { alignItems: 'center', gap: 4, paddingVertical: 32 } });
