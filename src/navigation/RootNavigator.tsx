@@ -12,6 +12,9 @@ import { TabNavigator } from './TabNavigator';
 import { useNotificationTaps } from './useNotificationTaps';
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { BackupScreen } from '../screens/backup/BackupScreen';
+import { SearchActivityScreen } from '../screens/dateSearch/SearchActivityScreen';
+import { SearchAnimalsScreen } from '../screens/dateSearch/SearchAnimalsScreen';
+import { SearchRangeScreen } from '../screens/dateSearch/SearchRangeScreen';
 import { DayEventsScreen } from '../screens/dayEvents/DayEventsScreen';
 import { EventDetailScreen } from '../screens/eventDetail/EventDetailScreen';
 import { FamilyDateEditorScreen } from '../screens/familyDateEditor/FamilyDateEditorScreen';
@@ -58,6 +61,9 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="GuideSteps" component={GuideStepsScreen} />
         <Stack.Screen name="GuideNote" component={GuideNoteScreen} />
         <Stack.Screen name="Glossary" component={GlossaryScreen} />
+        <Stack.Screen name="SearchActivity" component={SearchActivityScreen} />
+        <Stack.Screen name="SearchRange" component={SearchRangeScreen} />
+        <Stack.Screen name="SearchAnimals" component={SearchAnimalsScreen} />
         <Stack.Screen name="Shopping" component={ShoppingScreen} />
         <Stack.Screen name="OfferingEditor" component={OfferingEditorScreen} />
         <Stack.Screen name="Reminders" component={RemindersScreen} />

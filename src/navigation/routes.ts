@@ -3,9 +3,23 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { ActivityId } from '../domain/almanac/activityIds';
+import type { SearchCriteria } from '../domain/almanac/dateSearch';
+import type { SearchRange } from '../domain/almanac/searchRange';
 import type { TermId } from '../domain/almanac/termIds';
+import type { Animal } from '../domain/calendar/ganzhi';
 import type { IsoDate } from '../domain/calendar/isoDate';
 import type { EventRuleType } from '../domain/reminders/reminderRule';
+
+/** The state of the search form. `isSubmitted` shows its results instead of the form. */
+export type DateSearchParams = Partial<
+  SearchCriteria & { range: SearchRange; isSubmitted: boolean }
+>;
+
+/** The keys of the DateSearch route and of its navigator, to which a picker sends its changes. */
+export interface SearchFormAddress {
+  source: string;
+  target: string;
+}
 
 export type TabParamList = {
   /** Without `date`, the screen follows the current day. */
@@ -14,7 +28,7 @@ export type TabParamList = {
   Calendar: { date?: IsoDate; view?: 'month' | 'year' } | undefined;
   Guides: undefined;
   /** `activityId` selects that activity in the form. */
-  DateSearch: { activityId?: ActivityId } | undefined;
+  DateSearch: DateSearchParams | undefined;
   Settings: undefined;
 };
 
@@ -31,6 +45,13 @@ export type StackParamList = {
   GuideSteps: { guideId: string; date?: IsoDate };
   GuideNote: { guideId: string };
   Glossary: undefined;
+  SearchActivity: { formAddress: SearchFormAddress };
+  SearchRange: { formAddress: SearchFormAddress; range: SearchRange };
+  SearchAnimals: {
+    formAddress: SearchFormAddress;
+    activityId: ActivityId;
+    excludedAnimals: readonly Animal[];
+  };
   /** The list of one guide, of every rite on one day, or of 除夕 to 初五. */
   Shopping: { guideId: string } | { date: IsoDate } | { isNewYear: true };
   OfferingEditor: { guideId: string };

@@ -45,3 +45,33 @@ test('closing the sheet returns to Today', async () => {
 
   expect(screen.getByText('今天拜什麼')).toBeOnTheScreen();
 });
+
+test('an activity’s sheet opens the date search with that activity chosen', async () => {
+  await renderApp();
+  await press(/^宜，動土/);
+
+  await press('找適合動土的日子');
+
+  expect(screen.getByRole('radio', { name: /^動土/ })).toBeChecked();
+});
+
+test('an activity’s sheet replaces earlier results with the form, keeping its filters', async () => {
+  await renderApp();
+  await press('擇日', 'tab');
+  await press('只找週六、週日', 'switch');
+  await press('找好日子');
+  await press('今日', 'tab');
+  await press(/^宜，動土/);
+
+  await press('找適合動土的日子');
+
+  expect(screen.getByRole('switch', { name: '只找週六、週日' })).toBeChecked();
+});
+
+test('the sheet of a term that is not an activity has no date search', async () => {
+  await renderApp();
+
+  await press(/^沖猴/);
+
+  expect(screen.queryByRole('button', { name: /^找適合/ })).not.toBeOnTheScreen();
+});

@@ -1,3 +1,4 @@
+import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,6 +6,8 @@ import { describeTermOnDate } from './describeTermOnDate';
 import { findRelatedConcept } from './relatedConcept';
 import { TermTitle } from './TermTitle';
 import { getTermText } from '../../content/terms';
+import { isSearchableActivity } from '../../domain/almanac/dateSearch';
+import { dateSearchStrings } from '../../i18n/strings/dateSearch';
 import { termSheetStrings } from '../../i18n/strings/termSheet';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useToday } from '../../store/useDevice';
@@ -20,10 +23,11 @@ export function TermScreen({ navigation, route }: StackScreenProps<'Term'>): Rea
   const { termId, date } = route.params;
   const language = useLanguage();
   const strings = useStrings(termSheetStrings);
+  const { formatTermAction } = useStrings(dateSearchStrings);
   const today = useToday();
   const preferences = useWorshipPreferences();
 
-  const { gloss, plainText, note } = getTermText(termId, language);
+  const { label, gloss, plainText, note } = getTermText(termId, language);
   const { pill, sentence } = date
     ? describeTermOnDate({ termId, date, today, preferences, language })
     : {};
@@ -43,6 +47,19 @@ export function TermScreen({ navigation, route }: StackScreenProps<'Term'>): Rea
           variant="outlined"
           label={strings.formatRelatedTerm(getTermText(relatedId, language).label)}
           onPress={() => navigation.setParams({ termId: relatedId })}
+        />
+      )}
+      {isSearchableActivity(termId) && (
+        <Button
+          label={formatTermAction(label)}
+          icon={CalendarSearch}
+          onPress={() =>
+            navigation.popTo('Tabs', {
+              screen: 'DateSearch',
+              params: { activityId: termId, isSubmitted: false },
+              merge: true,
+            })
+          }
         />
       )}
     </Sheet>

@@ -1,0 +1,183 @@
+import type { ActivityId } from '../../domain/almanac/activityIds';
+import { defineTranslations } from '../translations';
+
+/** Replace the glosses that are not what people call the occasion. */
+const ZH_EVERYDAY_NAMES: Partial<Record<ActivityId, string>> = {
+  'betrothal-gifts': '提親',
+  'move-in': '入宅',
+  'open-business': '開業',
+  'break-ground': '動土',
+  'place-bed': '安床',
+};
+
+interface ActivityTexts {
+  id: ActivityId;
+  label: string;
+  gloss: string;
+  chineseLabel: string;
+}
+
+function formatZhActivity({ id, label, gloss }: ActivityTexts): { name: string; term: string } {
+  const name = ZH_EVERYDAY_NAMES[id] ?? gloss;
+  return { name, term: name === label ? gloss : label };
+}
+
+function formatEnDayCount(dayCount: number): string {
+  return dayCount === 1 ? '1 day' : `${dayCount} days`;
+}
+
+export const dateSearchStrings = defineTranslations(
+  {
+    title: '挑好日子',
+    search: '找好日子',
+    done: '選好了',
+    formatTermAction: (activity: string) => `找適合${activity}的日子`,
+    activity: {
+      title: '要做什麼事？',
+      more: '更多',
+      moreDetail: '其他事',
+      formatActivity: formatZhActivity,
+      searchLabel: '搜尋要做的事',
+      searchPlaceholder: '例如：交車',
+      commonSection: '常用',
+      noMatchTitle: '找不到這件事',
+      noMatchMessage: '換個說法試試看，例如「搬家」或「買房」。',
+      showAll: '看全部',
+    },
+    range: {
+      title: '期間',
+      presetLabel: '要找多久',
+      presets: { 1: '一個月', 3: '三個月', 6: '半年', 12: '一年' },
+      endpointLabel: '要改哪一天',
+      endpoints: { startDate: '從這天', endDate: '到這天' },
+      prompts: { startDate: '請點開始的那一天', endDate: '請點結束的那一天' },
+      typeDate: '直接輸入日期',
+      applyDate: '就用這一天',
+      returnToCalendar: '回到月曆',
+      errors: {
+        'start-after-end': {
+          title: '開始要在結束之前',
+          message: '開始的日子比結束的還晚，請改其中一天。',
+        },
+        'too-long': {
+          title: '一次最多找 366 天',
+          message: '請把期間縮短到一年以內，分幾次來找。',
+        },
+      },
+      edit: '改期間',
+    },
+    animals: {
+      title: '不要沖到',
+      none: '沒有指定',
+      prompt: '點要避開的生肖，可以選好幾個',
+      weddingHint: '結婚建議避開新郎、新娘和雙方父母的生肖。',
+      familySection: '或是直接選家人',
+      noFamilyMessage: '記下家人的生日和出生年，以後點名字就好，不用記生肖。',
+      addFamily: '記下家人的生日',
+      formatWithNames: (text: string, names: string, otherCount: number) =>
+        `${text}（${names}${otherCount > 0 ? '等' : ''}）`,
+    },
+    filters: {
+      weekendOnly: '只找週六、週日',
+      unflaggedOnly: '避開有忌諱的日子',
+    },
+    flags: { 'ghost-month': '農曆七月', 'san-niang-sha': '三娘煞' },
+    results: {
+      edit: '改條件',
+      share: '分享',
+      formatHeading: (activity: string) => `適合${activity}的日子`,
+      formatCount: (dayCount: number) => `找到 ${dayCount} 天`,
+      formatExclusion: (animals: string) => `不沖${animals}`,
+      formatOfficer: (officer: string) => officer,
+      weekend: '週末',
+      hours: '吉時',
+      formatFlags: (flags: string) => `留意：${flags}`,
+      disclaimer: '僅供參考，請以家中與在地的做法為準。',
+    },
+    noResults: {
+      title: '這段期間沒有合適的日子',
+      formatNextMatch: (date: string) => `再往後，最近的好日子是 ${date}。`,
+      widenRange: '把期間延長到那天',
+      moveRange: '改從那天開始找',
+      noLaterMatch: '往後也沒有符合的日子，少避幾個生肖再試試看。',
+      relaxConditions: '放寬條件',
+    },
+  },
+  {
+    title: 'Pick a date',
+    search: 'Find good dates',
+    done: 'Done',
+    formatTermAction: () => 'Find a good date for this',
+    activity: {
+      title: 'What is the occasion?',
+      more: 'More',
+      moreDetail: 'All activities',
+      formatActivity: ({ label, chineseLabel }) => ({ name: label, term: chineseLabel }),
+      searchLabel: 'Search activities',
+      searchPlaceholder: 'Try “car”',
+      commonSection: 'Common',
+      noMatchTitle: 'No such activity',
+      noMatchMessage: 'Try another word, such as “moving” or “property”.',
+      showAll: 'Show all',
+    },
+    range: {
+      title: 'Dates',
+      presetLabel: 'Length',
+      presets: { 1: '1 month', 3: '3 months', 6: '6 months', 12: '1 year' },
+      endpointLabel: 'Date to change',
+      endpoints: { startDate: 'From', endDate: 'To' },
+      prompts: { startDate: 'Tap the first day', endDate: 'Tap the last day' },
+      typeDate: 'Type a date',
+      applyDate: 'Use this date',
+      returnToCalendar: 'Back to the calendar',
+      errors: {
+        'start-after-end': {
+          title: 'Start must be before end',
+          message: 'The first day is later than the last day. Change one of them.',
+        },
+        'too-long': {
+          title: 'Search at most 366 days',
+          message: 'Shorten the range to a year or less, and search one year at a time.',
+        },
+      },
+      edit: 'Change the dates',
+    },
+    animals: {
+      title: 'Avoid clashes',
+      none: 'None chosen',
+      prompt: 'Tap each animal to protect',
+      weddingHint: 'For a wedding, choose the animals of the couple and of their parents.',
+      familySection: 'Or pick family',
+      noFamilyMessage:
+        'Save a family birthday with its year, and you can pick the person instead of the animal.',
+      addFamily: 'Add a birthday',
+      formatWithNames: (text, names, otherCount) =>
+        `${text} (${names}${otherCount > 0 ? ` and ${otherCount} more` : ''})`,
+    },
+    filters: {
+      weekendOnly: 'Weekends only',
+      unflaggedOnly: 'Skip flagged days',
+    },
+    flags: { 'ghost-month': 'Ghost Month', 'san-niang-sha': 'San Niang day' },
+    results: {
+      edit: 'Change',
+      share: 'Share',
+      formatHeading: (activity) => `Good dates: ${activity}`,
+      formatCount: (dayCount) => `${formatEnDayCount(dayCount)} found`,
+      formatExclusion: (animals) => `No clash with ${animals}`,
+      formatOfficer: (officer) => `${officer} day`,
+      weekend: 'Weekend',
+      hours: 'Good hours',
+      formatFlags: (flags) => `Note: ${flags}`,
+      disclaimer: 'For reference only. Family and local practice take precedence.',
+    },
+    noResults: {
+      title: 'No suitable date in this range',
+      formatNextMatch: (date) => `The nearest later one is ${date}.`,
+      widenRange: 'Widen the range to it',
+      moveRange: 'Move the range to it',
+      noLaterMatch: 'No later date fits either. Try fewer animals, or turn a filter off.',
+      relaxConditions: 'Loosen the search',
+    },
+  },
+);

@@ -1,0 +1,95 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ChoiceGrid } from './ChoiceGrid';
+import { useFormUpdate } from './searchForm';
+import { useFamilyMembers } from './useFamilyMembers';
+import { ANIMALS, type Animal } from '../../domain/calendar/ganzhi';
+import { almanacStrings } from '../../i18n/strings/almanac';
+import { dateSearchStrings } from '../../i18n/strings/dateSearch';
+import { familyDateStrings } from '../../i18n/strings/familyDates';
+import type { StackScreenProps } from '../../navigation/routes';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { StackHeader } from '../../ui/Header';
+import { ListBody } from '../../ui/ListBody';
+import { Note } from '../../ui/Note';
+import { Screen } from '../../ui/Screen';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { Text } from '../../ui/Text';
+import { useStrings } from '../../ui/useLanguage';
+
+/** Picking a family member excludes that member's animal. */
+export function SearchAnimalsScreen(props: StackScreenProps<'SearchAnimals'>): ReactNode {
+  const { navigation, route } = props;
+  const { animals: strings, done } = useStrings(dateSearchStrings);
+  const { animals: animalNames } = useStrings(almanacStrings);
+  const { formatAnimal } = useStrings(familyDateStrings);
+  const members = useFamilyMembers();
+  const updateForm = useFormUpdate(route.params.formAddress);
+  const [excludedAnimals, setExcludedAnimals] = useState(route.params.excludedAnimals);
+
+  function toggleAnimal(toggledAnimal: Animal): void {
+    const newAnimals = ANIMALS.filter((animal) =>
+      animal === toggledAnimal
+        ? !excludedAnimals.includes(animal)
+        : excludedAnimals.includes(animal),
+    );
+    setExcludedAnimals(newAnimals);
+    updateForm({ excludedAnimals: newAnimals });
+  }
+
+  return (
+    <Screen
+      header={<StackHeader title={strings.title} />}
+      footer={<Button label={done} onPress={() => navigation.goBack()} />}
+    >
+      <ListBody
+        header={
+          <>
+            {route.params.activityId === 'wedding' && (
+              <Note text={strings.weddingHint} tone="accent" />
+            )}
+            <Card style={styles.card}>
+              <Text isBold>{strings.prompt}</Text>
+              <ChoiceGrid
+                choices={ANIMALS.map((animal) => ({
+                  title: animalNames[animal],
+                  role: 'checkbox',
+                  isChecked: excludedAnimals.includes(animal),
+                  onPress: () => toggleAnimal(animal),
+                }))}
+              />
+            </Card>
+          </>
+        }
+        sections={[{ title: strings.familySection, items: members }]}
+        getItemKey={(member) => member.id}
+        renderItem={({ name, animal }) => (
+          <SwitchRow
+            title={name}
+            hint={formatAnimal(animalNames[animal])}
+            value={excludedAnimals.includes(animal)}
+            onChange={() => toggleAnimal(animal)}
+          />
+        )}
+        emptyState={
+          <Card style={styles.card}>
+            <Text color="textSecondary">{strings.noFamilyMessage}</Text>
+            <Button
+              variant="outlined"
+              label={strings.addFamily}
+              icon={UserPlus}
+              onPress={() => navigation.navigate('FamilyDateEditor', {})}
+            />
+          </Card>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 12 },
+});

@@ -1,0 +1,99 @@
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import { useState, type ReactNode } from 'react';
+
+import { DateEntryView } from './DateEntryView';
+import { EndpointSelector } from './EndpointSelector';
+import { RangeCalendar } from './RangeCalendar';
+import { useFormUpdate } from './searchForm';
+import {
+  createPresetRange,
+  findRangeError,
+  type SearchRange,
+} from '../../domain/almanac/searchRange';
+import type { IsoDate } from '../../domain/calendar/isoDate';
+import { dateSearchStrings } from '../../i18n/strings/dateSearch';
+import type { StackScreenProps } from '../../navigation/routes';
+import { Button } from '../../ui/Button';
+import { FieldError } from '../../ui/FieldError';
+import { StackHeader } from '../../ui/Header';
+import { Screen } from '../../ui/Screen';
+import { ScrollBody } from '../../ui/ScrollBody';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { useStrings } from '../../ui/useLanguage';
+
+/** Accepts an invalid range, because the two dates change one at a time. */
+export function SearchRangeScreen(props: StackScreenProps<'SearchRange'>): ReactNode {
+  const { navigation, route } = props;
+  const { range: strings, done } = useStrings(dateSearchStrings);
+  const updateForm = useFormUpdate(route.params.formAddress);
+  const [range, setRange] = useState(route.params.range);
+  const [endpoint, setEndpoint] = useState<keyof SearchRange>('startDate');
+  const [displayedDate, setDisplayedDate] = useState(range.startDate);
+  const [isTyping, setIsTyping] = useState(false);
+
+  function changeRange(newRange: SearchRange): void {
+    setRange(newRange);
+    updateForm({ range: newRange });
+  }
+
+  function selectEndpoint(newEndpoint: keyof SearchRange): void {
+    setEndpoint(newEndpoint);
+    setDisplayedDate(range[newEndpoint]);
+  }
+
+  function selectDate(date: IsoDate): void {
+    changeRange({ ...range, [endpoint]: date });
+    setDisplayedDate(date);
+    setEndpoint('endDate');
+    setIsTyping(false);
+  }
+
+  if (isTyping) {
+    return (
+      <DateEntryView
+        title={strings.endpoints[endpoint]}
+        initialDate={range[endpoint]}
+        onSubmit={selectDate}
+        onCancel={() => setIsTyping(false)}
+      />
+    );
+  }
+
+  const error = findRangeError(range);
+  const presets: Record<string, string> = strings.presets;
+  const getPresetRange = (monthCount: string): SearchRange =>
+    createPresetRange(range.startDate, Number(monthCount));
+  const activePreset = Object.keys(presets).find(
+    (monthCount) => getPresetRange(monthCount).endDate === range.endDate,
+  );
+  return (
+    <Screen
+      header={<StackHeader title={strings.title} />}
+      footer={<Button label={done} onPress={() => navigation.goBack()} />}
+    >
+      <ScrollBody>
+        <SegmentedControl
+          label={strings.presetLabel}
+          options={presets}
+          value={activePreset ?? 'custom'}
+          onChange={(monthCount) => changeRange(getPresetRange(monthCount))}
+        />
+        <EndpointSelector range={range} endpoint={endpoint} onChange={selectEndpoint} />
+        {error && <FieldError message={strings.errors[error].title} />}
+        <RangeCalendar
+          range={range}
+          displayedDate={displayedDate}
+          prompt={strings.prompts[endpoint]}
+          onDisplayDate={setDisplayedDate}
+          onSelectDate={selectDate}
+        />
+        <Button
+          variant="outlined"
+          label={strings.typeDate}
+          icon={Keyboard}
+          onPress={() => setIsTyping(true)}
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,88 @@
+import { getActivityNames } from './activityChoices';
+import type { SearchForm } from './searchForm';
+import { getTermText } from '../../content/terms';
+import type { ActivityId } from '../../domain/almanac/activityIds';
+import type { AlmanacDay } from '../../domain/almanac/almanacDay';
+import { getSearchFlags, type SearchFlagId } from '../../domain/almanac/searchFlags';
+import type { SearchRange } from '../../domain/almanac/searchRange';
+import { BRANCHES } from '../../domain/calendar/ganzhi';
+import { getDateParts, getWeekday, type IsoDate } from '../../domain/calendar/isoDate';
+import type { Language } from '../../domain/language';
+import { dateFormats } from '../../i18n/dates/dateFormats';
+import { almanacStrings } from '../../i18n/strings/almanac';
+import { commonStrings } from '../../i18n/strings/common';
+import { dateSearchStrings } from '../../i18n/strings/dateSearch';
+
+interface ResultTexts {
+  officer: string;
+  clash: string;
+  direction: string;
+  /** The clock times of the auspicious double-hours from 05:00 to 17:00. */
+  hours: string[];
+  /** Null for a day without flags. */
+  flags: string | null;
+}
+
+const FIRST_DAYTIME_BRANCH_INDEX = BRANCHES.indexOf('卯');
+const LAST_DAYTIME_BRANCH_INDEX = BRANCHES.indexOf('申');
+
+export function formatFlags(flagIds: readonly SearchFlagId[], language: Language): string {
+  const names = flagIds.map((id) =>
+    id === 'ghost-month' || id === 'san-niang-sha'
+      ? dateSearchStrings[language].flags[id]
+      : getTermText(id, language).label,
+  );
+  return commonStrings[language].joinItems(names);
+}
+
+export function formatFullDate(date: IsoDate, language: Language): string {
+  const format = dateFormats[language];
+  return `${format.formatDate(date)} ${format.formatShortWeekday(getWeekday(date))}`;
+}
+
+/** Omits the years when both dates are in the year of `today`. */
+export function formatRange(range: SearchRange, today: IsoDate, language: Language): string {
+  const { formatDate, formatMonthDay } = dateFormats[language];
+  const dates = [range.startDate, range.endDate];
+  const isThisYear = dates.every((date) => getDateParts(date).year === getDateParts(today).year);
+  return dates.map(isThisYear ? formatMonthDay : formatDate).join(' – ');
+}
+
+export function formatResultsHeading(activityId: ActivityId, language: Language): string {
+  const { name } = getActivityNames(activityId, language);
+  return dateSearchStrings[language].results.formatHeading(name);
+}
+
+/** Lists the range and each active filter. It has no names, because it is set on red and shared. */
+export function formatConditions(form: SearchForm, today: IsoDate, language: Language): string {
+  const { results, filters } = dateSearchStrings[language];
+  const { joinFacts, joinItems } = commonStrings[language];
+  const animals = form.excludedAnimals.map((animal) => almanacStrings[language].animals[animal]);
+  return joinFacts([
+    formatRange(form.range, today, language),
+    ...(animals.length > 0 ? [results.formatExclusion(joinItems(animals))] : []),
+    ...(form.isWeekendOnly ? [filters.weekendOnly] : []),
+    ...(form.isUnflaggedOnly ? [filters.unflaggedOnly] : []),
+  ]);
+}
+
+export function describeResult(
+  day: AlmanacDay,
+  activityId: ActivityId,
+  language: Language,
+): ResultTexts {
+  const { results } = dateSearchStrings[language];
+  const almanac = almanacStrings[language];
+  const flagIds = getSearchFlags(day, activityId);
+  return {
+    officer: results.formatOfficer(getTermText(day.dayOfficer, language).label),
+    clash: almanac.formatClash(day.clashAnimal),
+    direction: almanac.formatClashDirection(day.clashDirection),
+    hours: day.hours.flatMap(({ auspicious }, branchIndex) => {
+      const isDaytime =
+        branchIndex >= FIRST_DAYTIME_BRANCH_INDEX && branchIndex <= LAST_DAYTIME_BRANCH_INDEX;
+      return auspicious && isDaytime ? [dateFormats[language].formatDoubleHour(branchIndex)] : [];
+    }),
+    flags: flagIds.length > 0 ? results.formatFlags(formatFlags(flagIds, language)) : null,
+  };
+}
