@@ -15,7 +15,7 @@ import {
 import { almanacStrings } from '../i18n/strings/almanac';
 import { RADIUS } from '../theme/metrics';
 
-const KIND_ICONS: Record<FamilyDateKind, IconSource> = {
+export const FAMILY_KIND_ICONS: Record<FamilyDateKind, IconSource> = {
   lunarBirthday: Cake,
   deathAnniversary: Flower2,
   householdWorship: Flame,
@@ -30,7 +30,7 @@ export function FamilyDateBadge(props: Pick<FamilyDate, 'kind' | 'lunarYear'>): 
   return (
     <View aria-hidden style={[styles.badge, tintStyle]}>
       {animal === null ? (
-        <Icon source={KIND_ICONS[props.kind]} size={24} />
+        <Icon source={FAMILY_KIND_ICONS[props.kind]} size={24} />
       ) : (
         <Text variant="screenTitle" maxFontSize={DIAMETER / 2}>
           {almanacStrings['zh-TW'].animals[animal]}

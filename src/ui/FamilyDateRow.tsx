@@ -1,42 +1,69 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 
-import { FamilyDateBadge } from './FamilyDateBadge';
-import { ListRow } from './ListRow';
-import { useStrings } from './useLanguage';
-import { countDaysBetween, getWeekday } from '../domain/calendar/isoDate';
+import { FamilyRow } from './FamilyRow';
+import { useLanguage, useStrings } from './useLanguage';
+import { countDaysBetween, getDateParts, getWeekday } from '../domain/calendar/isoDate';
 import { findNextOccurrence } from '../domain/reminders/anniversary';
-import type { FamilyDate } from '../domain/reminders/familyDate';
+import {
+  getZodiacProfile,
+  listFamilyDateRules,
+  type FamilyDate,
+} from '../domain/reminders/familyDate';
 import { dateFormats } from '../i18n/dates/dateFormats';
+import { listSubstitutionNotes, listZodiacFacts } from '../i18n/describeFamilyDate';
 import { familyDateStrings } from '../i18n/strings/familyDates';
+import { useStores } from '../store/appContext';
 import { useToday } from '../store/useDevice';
 
 interface FamilyDateRowProps {
   familyDate: FamilyDate;
 }
 
+/** A countdown of at most this many days is highlighted. */
+const MAX_IMMINENT_DAY_COUNT = 30;
+
 /** A row with the next date of `familyDate` and its countdown. Opens the editor. */
 export const FamilyDateRow = memo(function FamilyDateRow(props: FamilyDateRowProps): ReactNode {
   const { familyDate } = props;
-  const navigation = useNavigation();
+  const language = useLanguage();
   const strings = useStrings(familyDateStrings);
   const format = useStrings(dateFormats);
   const today = useToday();
-  const date = findNextOccurrence(familyDate, today)?.date;
-  const dateText = date
-    ? `${format.formatMonthDay(date)} ${format.formatShortWeekday(getWeekday(date))}`
-    : strings.noNextDate;
+  const hasReminder = useStore(useStores().persistent.reminderRules, ({ records }) =>
+    listFamilyDateRules(Object.values(records), familyDate.id).some((rule) => rule.enabled),
+  );
+
+  const lunarDate = format.formatLabelledLunarDate(familyDate);
+  const anniversary = findNextOccurrence(familyDate, today);
+  if (anniversary === null) {
+    return (
+      <FamilyRow familyDate={familyDate} headline={strings.noNextDate} factLines={[[lunarDate]]} />
+    );
+  }
+
+  const { date } = anniversary;
+  const daysUntil = countDaysBetween(today, date);
+  const isThisYear = getDateParts(date).year === getDateParts(today).year;
+  const dateText = isThisYear ? format.formatMonthDay(date) : format.formatDate(date);
+  const profile = getZodiacProfile(familyDate, today);
   return (
-    <ListRow
-      title={familyDate.name}
-      subtitle={`${format.formatLunarDate(familyDate)} → ${dateText}`}
-      leading={<FamilyDateBadge kind={familyDate.kind} lunarYear={familyDate.lunarYear} />}
-      pill={
-        date
-          ? { text: format.formatCountdown(countDaysBetween(today, date)), tone: 'ink' }
-          : undefined
-      }
-      onPress={() => navigation.navigate('FamilyDateEditor', { familyDateId: familyDate.id })}
+    <FamilyRow
+      familyDate={familyDate}
+      pill={{
+        text: format.formatCountdown(daysUntil),
+        tone: daysUntil <= MAX_IMMINENT_DAY_COUNT ? 'accent' : 'ink',
+      }}
+      headline={`${dateText} ${format.formatShortWeekday(getWeekday(date))}`}
+      factLines={[
+        [strings.formatOccasion({ ...anniversary, familyDate }), lunarDate],
+        listSubstitutionNotes(anniversary, language),
+        [
+          ...listZodiacFacts(profile, language),
+          ...(profile?.taiSuiYear ? [strings.taiSuiYears[profile.taiSuiYear]] : []),
+        ],
+        hasReminder ? [] : [strings.reminderOff],
+      ]}
     />
   );
 });

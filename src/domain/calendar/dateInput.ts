@@ -43,25 +43,25 @@ export function createDateInput(date: IsoDate, calendarSystem: CalendarSystem): 
 }
 
 /** Accepts full-width digits, surrounding spaces and a trailing unit such as 年. */
-function parseInteger(text: string): number | null {
+export function parseInteger(text: string): number | null {
   const match = /^\s*(\d+)\s*[年月日號]?\s*$/.exec(text.normalize('NFKC'));
   return match ? Number(match[1]) : null;
 }
 
-/** Reads 1..189 as a 民國 year. Returns null for a year outside `minYear`..2100. */
-function parseYear(text: string, minYear: number): number | null {
+/** Reads 1..189 as a 民國 year, and returns any other integer unchanged. */
+export function parseYear(text: string): number | null {
   const value = parseInteger(text.replace(/^\s*(民國|西元)/, ''));
   if (value === null) return null;
-  if (value >= 1 && value <= toMinguoYear(MAX_YEAR)) return fromMinguoYear(value);
-  return value >= minYear && value <= MAX_YEAR ? value : null;
+  return value >= 1 && value <= toMinguoYear(MAX_YEAR) ? fromMinguoYear(value) : value;
 }
 
 function parseYearAndMonth(input: DateInput): { year: number | null; month: number | null } {
   // January 1900 is in lunar year 1899.
   const minYear = input.calendarSystem === 'lunar' ? MIN_YEAR - 1 : MIN_YEAR;
+  const year = parseYear(input.year);
   const month = parseInteger(input.month);
   return {
-    year: parseYear(input.year, minYear),
+    year: year !== null && year >= minYear && year <= MAX_YEAR ? year : null,
     month: month !== null && month >= 1 && month <= 12 ? month : null,
   };
 }
@@ -95,4 +95,11 @@ export function parseDateInput(input: DateInput): DateInputResult {
     ? toGregorianDate({ ...lunarMonth, lunarDay: day })
     : createIsoDate(year, month, day);
   return date === null ? { date: null, error: { field: 'date' } } : { date, error: null };
+}
+
+/** Converts a valid date to `calendarSystem`, and keeps the typed text of an invalid one. */
+export function convertDateInput(input: DateInput, calendarSystem: CalendarSystem): DateInput {
+  if (calendarSystem === input.calendarSystem) return input;
+  const { date } = parseDateInput(input);
+  return date === null ? { ...input, calendarSystem } : createDateInput(date, calendarSystem);
 }

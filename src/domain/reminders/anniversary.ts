@@ -135,7 +135,7 @@ export function listFamilyDateOccurrences(
   return Array.from(anniversaries, (anniversary) => ({ ...anniversary, familyDate }));
 }
 
-function compareDates(first: { date: IsoDate }, second: { date: IsoDate }): number {
+export function compareDates(first: { date: IsoDate }, second: { date: IsoDate }): number {
   return Number(first.date > second.date) - Number(first.date < second.date);
 }
 

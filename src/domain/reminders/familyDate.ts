@@ -1,3 +1,5 @@
+import type { ReminderRule } from './reminderRule';
+import type { AlmanacDay } from '../almanac/almanacDay';
 import { listTaiSuiYears } from '../almanac/taiSui';
 import { getAnimal, getYearCycleIndex, type Animal } from '../calendar/ganzhi';
 import type { IsoDate } from '../calendar/isoDate';
@@ -18,6 +20,14 @@ export interface FamilyDate {
 }
 
 export const MAX_FAMILY_DATE_COUNT = 200;
+
+/** Returns the rules of `familyDateId`: exactly one, unless stored data was damaged. */
+export function listFamilyDateRules(
+  rules: readonly ReminderRule[],
+  familyDateId: string,
+): ReminderRule[] {
+  return rules.filter((rule) => rule.targetId === familyDateId);
+}
 
 export interface ZodiacProfile {
   animal: Animal;
@@ -47,4 +57,23 @@ export function getZodiacProfile(familyDate: BirthYear, date: IsoDate): ZodiacPr
   if (taiSui === undefined) return { animal, nominalAge, taiSuiYear: null };
   const taiSuiYear = taiSui.lunarYear === lunarDate.lunarYear ? 'current' : 'next';
   return { animal, nominalAge, taiSuiYear };
+}
+
+export interface ClashingMember {
+  name: string;
+  /** 正沖: the nominal age matches as well as the animal. */
+  isDirectClash: boolean;
+}
+
+/** Returns the people born by the year of `day` whose animal it clashes with. */
+export function listClashingMembers(
+  familyDates: readonly FamilyDate[],
+  day: AlmanacDay,
+): ClashingMember[] {
+  return familyDates.flatMap((familyDate) => {
+    if (getBirthAnimal(familyDate) !== day.clashAnimal) return [];
+    const profile = getZodiacProfile(familyDate, day.gregorianDate);
+    if (profile === null) return [];
+    return { name: familyDate.name, isDirectClash: day.clashAges.includes(profile.nominalAge) };
+  });
 }

@@ -2,17 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { isFamilyEntry, type CalendarEntry } from './calendarEntries';
 import { DOT_SIZE, EventDot } from './EventDot';
+import { FamilyMark } from './FamilyMark';
 import { getEventText } from '../../content/events';
 import { getTermText } from '../../content/terms';
 import { getDateParts, getWeekday, type IsoDate } from '../../domain/calendar/isoDate';
 import { toLunarDate } from '../../domain/calendar/lunarDate';
 import { findStartingSolarTerm } from '../../domain/calendar/solarTerms';
 import { isPrimaryEvent } from '../../domain/worship/worshipDays';
-import type { WorshipEvent } from '../../domain/worship/worshipEvents';
 import { dateFormats } from '../../i18n/dates/dateFormats';
 import { calendarStrings } from '../../i18n/strings/calendar';
 import { commonStrings } from '../../i18n/strings/common';
+import { familyDateStrings } from '../../i18n/strings/familyDates';
 import { useToday } from '../../store/useDevice';
 import { useWorshipPreferences } from '../../store/useSettings';
 import { getWeekdayColorName, type ColorName } from '../../theme/colors';
@@ -25,7 +27,8 @@ import { useTheme } from '../../ui/useTheme';
 
 interface DayCellProps {
   date: IsoDate;
-  events: WorshipEvent[];
+  /** The entries on `date`. */
+  entries: CalendarEntry[];
   width: number;
 }
 
@@ -37,10 +40,11 @@ interface CellCaption {
 /** Of the cell width. It keeps the two-character captions of adjacent cells apart. */
 const MAX_CAPTION_SIZE_RATIO = 0.4;
 
-export function DayCell({ date, events, width }: DayCellProps): ReactNode {
+export function DayCell({ date, entries, width }: DayCellProps): ReactNode {
   const navigation = useNavigation();
   const language = useLanguage();
   const strings = useStrings(calendarStrings);
+  const { formatNamedOccasion } = useStrings(familyDateStrings);
   const { joinPhrases } = useStrings(commonStrings);
   const format = useStrings(dateFormats);
   const { colors, textScale } = useTheme();
@@ -50,6 +54,8 @@ export function DayCell({ date, events, width }: DayCellProps): ReactNode {
   const weekday = getWeekday(date);
   const lunarDate = toLunarDate(date);
   const solarTerm = findStartingSolarTerm(date);
+  const events = entries.flatMap((entry) => (isFamilyEntry(entry) ? [] : entry.event));
+  const familyEntries = entries.filter(isFamilyEntry);
   const eventNames = events.map((event) => getEventText(event.id, language).shortName);
   const captionWidth = width - 2;
 
@@ -77,6 +83,7 @@ export function DayCell({ date, events, width }: DayCellProps): ReactNode {
     format.formatWeekday(weekday),
     format.formatLabelledLunarDate(lunarDate),
     ...new Set([...(solarTerm ? [getTermText(solarTerm, language).label] : []), ...eventNames]),
+    ...familyEntries.map(formatNamedOccasion),
   ]);
 
   return (
@@ -105,13 +112,14 @@ export function DayCell({ date, events, width }: DayCellProps): ReactNode {
       >
         {caption.text}
       </Text>
-      <View style={styles.dot}>
+      <View style={styles.marks}>
         {events.length > 0 && (
           <EventDot
             isFilled={events.some((event) => isPrimaryEvent(event, preferences))}
             color={isToday ? 'onAccent' : 'accent'}
           />
         )}
+        {familyEntries.length > 0 && <FamilyMark color={isToday ? 'onAccent' : 'text'} />}
       </View>
     </Pressable>
   );
@@ -126,5 +134,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.chip,
   },
   caption: { marginTop: -5 },
-  dot: { height: DOT_SIZE },
+  marks: { height: DOT_SIZE, flexDirection: 'row', gap: 4 },
 });

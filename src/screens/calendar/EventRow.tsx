@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { getEventText } from '../../content/events';
 import { countDaysBetween } from '../../domain/calendar/isoDate';
@@ -12,11 +12,7 @@ import { useWorshipPreferences } from '../../store/useSettings';
 import { DateRow } from '../../ui/DateRow';
 import { useLanguage, useStrings } from '../../ui/useLanguage';
 
-export function getOccurrenceKey({ date, event }: EventOccurrence): string {
-  return `${date} ${event.id}`;
-}
-
-export const EventRow = memo(function EventRow({ date, event }: EventOccurrence): ReactNode {
+export function EventRow({ date, event }: EventOccurrence): ReactNode {
   const navigation = useNavigation();
   const format = useStrings(dateFormats);
   const { name } = getEventText(event.id, useLanguage());
@@ -33,4 +29,4 @@ export const EventRow = memo(function EventRow({ date, event }: EventOccurrence)
       onPress={() => navigation.navigate('EventDetail', { eventId: event.id, date })}
     />
   );
-});
+}

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { isFamilyEntry, type CalendarEntry } from './calendarEntries';
 import { DayCell } from './DayCell';
 import { EventDot } from './EventDot';
+import { FamilyMark } from './FamilyMark';
 import { splitIntoRows } from '../../domain/arrays';
 import { getMonthEnd, getWeekday, type IsoDate } from '../../domain/calendar/isoDate';
 import { iterateDates } from '../../domain/calendar/supportedRange';
-import type { EventOccurrence } from '../../domain/worship/worshipEvents';
 import { dateFormats } from '../../i18n/dates/dateFormats';
 import { calendarStrings } from '../../i18n/strings/calendar';
 import { getWeekdayColorName } from '../../theme/colors';
@@ -17,14 +18,14 @@ import { useTheme } from '../../ui/useTheme';
 
 interface MonthGridProps {
   monthStart: IsoDate;
-  occurrences: EventOccurrence[];
+  entries: CalendarEntry[];
 }
 
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 const MIN_CELL_WIDTH = 40;
 const GRID_PADDING = 4;
 
-export function MonthGrid({ monthStart, occurrences }: MonthGridProps): ReactNode {
+export function MonthGrid({ monthStart, entries }: MonthGridProps): ReactNode {
   const strings = useStrings(calendarStrings);
   const format = useStrings(dateFormats);
   const { borderWidth } = useTheme();
@@ -59,7 +60,7 @@ export function MonthGrid({ monthStart, occurrences }: MonthGridProps): ReactNod
               <DayCell
                 key={weekday}
                 date={date}
-                events={occurrences.filter((item) => item.date === date).map((item) => item.event)}
+                entries={entries.filter((entry) => entry.date === date)}
                 width={cellWidth}
               />
             ),
@@ -67,15 +68,23 @@ export function MonthGrid({ monthStart, occurrences }: MonthGridProps): ReactNod
         </View>
       ))}
       <View aria-hidden style={styles.legend}>
-        {[true, false].map((isFilled) => (
-          <View key={`${isFilled}`} style={styles.legendItem}>
-            <EventDot isFilled={isFilled} />
-            <Text variant="small" color="textSecondary">
-              {isFilled ? strings.worshipDayLegend : strings.otherEventLegend}
-            </Text>
-          </View>
-        ))}
+        <LegendItem mark={<EventDot isFilled />} text={strings.worshipDayLegend} />
+        <LegendItem mark={<EventDot isFilled={false} />} text={strings.otherEventLegend} />
+        {entries.some(isFamilyEntry) && (
+          <LegendItem mark={<FamilyMark />} text={strings.familyDateLegend} />
+        )}
       </View>
+    </View>
+  );
+}
+
+function LegendItem({ mark, text }: { mark: ReactNode; text: string }): ReactNode {
+  return (
+    <View style={styles.legendItem}>
+      {mark}
+      <Text variant="small" color="textSecondary">
+        {text}
+      </Text>
     </View>
   );
 }

@@ -1,9 +1,10 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useMemo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { getEntryKey, useCalendarEntries, type CalendarEntry } from './calendarEntries';
 import type { CalendarViewProps } from './calendarViewProps';
-import { EventRow, getOccurrenceKey } from './EventRow';
+import { EntryRow } from './EntryRow';
 import { MonthGrid } from './MonthGrid';
 import { PeriodStepper } from './PeriodStepper';
 import { SolarTermRow } from './SolarTermRow';
@@ -11,7 +12,6 @@ import { getMonthEnd, getMonthStart } from '../../domain/calendar/isoDate';
 import { toLunarDate } from '../../domain/calendar/lunarDate';
 import { getSolarTermsOfMonth } from '../../domain/calendar/solarTerms';
 import { clampToSupportedRange } from '../../domain/calendar/supportedRange';
-import { listEventOccurrences, type EventOccurrence } from '../../domain/worship/worshipEvents';
 import { dateFormats } from '../../i18n/dates/dateFormats';
 import { calendarStrings } from '../../i18n/strings/calendar';
 import { useToday } from '../../store/useDevice';
@@ -31,13 +31,10 @@ export function MonthView({ date, header, onSelectDate }: CalendarViewProps): Re
   const monthStart = getMonthStart(date);
   const monthEnd = getMonthEnd(date);
   const isCurrentMonth = today >= monthStart && today <= monthEnd;
-  const occurrences = useMemo(
-    () => listEventOccurrences(monthStart, monthEnd),
-    [monthStart, monthEnd],
-  );
+  const entries = useCalendarEntries(monthStart, monthEnd);
   const firstListedDate = isCurrentMonth ? today : monthStart;
-  const upcomingOccurrences = occurrences.filter((item) => item.date >= firstListedDate);
-  const pastOccurrences = occurrences.filter((item) => item.date < firstListedDate);
+  const upcomingEntries = entries.filter((entry) => entry.date >= firstListedDate);
+  const pastEntries = entries.filter((entry) => entry.date < firstListedDate);
 
   return (
     <Screen
@@ -68,20 +65,20 @@ export function MonthView({ date, header, onSelectDate }: CalendarViewProps): Re
               next={{ label: strings.nextMonth, date: getMonthStart(date, 1) }}
               onSelectDate={onSelectDate}
             />
-            <MonthGrid monthStart={monthStart} occurrences={occurrences} />
+            <MonthGrid monthStart={monthStart} entries={entries} />
           </Card>
         </SwipeArea>
-        {upcomingOccurrences.length > 0 && <EventCard occurrences={upcomingOccurrences} />}
+        {upcomingEntries.length > 0 && <EntryCard entries={upcomingEntries} />}
         <SectionTitle text={strings.solarTermsTitle} />
         <ListCard>
           {getSolarTermsOfMonth(date).map((period) => (
             <SolarTermRow key={period.id} period={period} />
           ))}
         </ListCard>
-        {pastOccurrences.length > 0 && (
+        {pastEntries.length > 0 && (
           <>
             <SectionTitle text={strings.pastEvents} />
-            <EventCard occurrences={pastOccurrences} />
+            <EntryCard entries={pastEntries} />
           </>
         )}
       </ScrollBody>
@@ -89,11 +86,11 @@ export function MonthView({ date, header, onSelectDate }: CalendarViewProps): Re
   );
 }
 
-function EventCard({ occurrences }: { occurrences: EventOccurrence[] }): ReactNode {
+function EntryCard({ entries }: { entries: CalendarEntry[] }): ReactNode {
   return (
     <ListCard>
-      {occurrences.map((occurrence) => (
-        <EventRow key={getOccurrenceKey(occurrence)} {...occurrence} />
+      {entries.map((entry) => (
+        <EntryRow key={getEntryKey(entry)} entry={entry} />
       ))}
     </ListCard>
   );

@@ -1,14 +1,14 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
+import { getEntryKey, useCalendarEntries } from './calendarEntries';
 import type { CalendarViewProps } from './calendarViewProps';
-import { EventRow, getOccurrenceKey } from './EventRow';
+import { EntryRow } from './EntryRow';
 import { PeriodStepper } from './PeriodStepper';
-import { filterOccurrences, groupByMonth, isSearchQuery, type TierFilter } from './yearSections';
+import { filterEntries, groupByMonth, isSearchQuery, type EntryFilter } from './yearSections';
 import { getAnimal, getGanzhi, getYearCycleIndex } from '../../domain/calendar/ganzhi';
 import { createIsoDate, getDateParts, getMonthStart } from '../../domain/calendar/isoDate';
-import { listEventOccurrences, type EventOccurrence } from '../../domain/worship/worshipEvents';
 import { dateFormats } from '../../i18n/dates/dateFormats';
 import { almanacStrings } from '../../i18n/strings/almanac';
 import { calendarStrings } from '../../i18n/strings/calendar';
@@ -16,18 +16,12 @@ import { commonStrings } from '../../i18n/strings/common';
 import { useToday } from '../../store/useDevice';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { FamilyDatesEmptyState } from '../../ui/FamilyDatesEmptyState';
 import { ListBody } from '../../ui/ListBody';
 import { Screen } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { useStrings } from '../../ui/useLanguage';
-
-function useYearOccurrences(year: number): EventOccurrence[] {
-  return useMemo(
-    () => listEventOccurrences(createIsoDate(year, 1, 1), createIsoDate(year, 12, 31)),
-    [year],
-  );
-}
 
 export function YearView({ date, header, onSelectDate }: CalendarViewProps): ReactNode {
   const strings = useStrings(calendarStrings);
@@ -35,17 +29,17 @@ export function YearView({ date, header, onSelectDate }: CalendarViewProps): Rea
   const { joinFacts } = useStrings(commonStrings);
   const format = useStrings(dateFormats);
   const today = useToday();
-  const [tierFilter, setTierFilter] = useState<TierFilter>('major');
+  const [filter, setFilter] = useState<EntryFilter>('major');
   const [query, setQuery] = useState('');
 
   const { year } = getDateParts(date);
   const isCurrentYear = year === getDateParts(today).year;
   const yearStart = createIsoDate(year, 1, 1);
-  const occurrences = useYearOccurrences(year);
+  const entries = useCalendarEntries(yearStart, createIsoDate(year, 12, 31));
   const sections = groupByMonth(
-    filterOccurrences(occurrences, tierFilter, query),
+    filterEntries(entries, filter, query),
     isCurrentYear ? today : yearStart,
-  ).map(({ monthStart, isPast, occurrences: items }) => {
+  ).map(({ monthStart, isPast, entries: items }) => {
     const month = format.formatMonth(monthStart);
     return { title: isPast ? joinFacts([month, strings.pastEvents]) : month, items };
   });
@@ -87,22 +81,26 @@ export function YearView({ date, header, onSelectDate }: CalendarViewProps): Rea
               <SegmentedControl
                 label={strings.filterLabel}
                 options={strings.filters}
-                value={tierFilter}
-                onChange={setTierFilter}
+                value={filter}
+                onChange={setFilter}
               />
             )}
           </>
         }
         sections={sections}
-        getItemKey={getOccurrenceKey}
-        renderItem={(occurrence) => <EventRow {...occurrence} />}
+        getItemKey={getEntryKey}
+        renderItem={(entry) => <EntryRow entry={entry} />}
         emptyState={
-          <EmptyState
-            icon={SearchX}
-            title={strings.noResultsTitle}
-            message={strings.noResultsMessage}
-            action={{ label: strings.clearSearch, onPress: () => setQuery('') }}
-          />
+          isSearchQuery(query) ? (
+            <EmptyState
+              icon={SearchX}
+              title={strings.noResultsTitle}
+              message={strings.noResultsMessage}
+              action={{ label: strings.clearSearch, onPress: () => setQuery('') }}
+            />
+          ) : (
+            <FamilyDatesEmptyState />
+          )
         }
       />
     </Screen>

@@ -7,6 +7,8 @@ import { composeDaySpeech } from './composeDaySpeech';
 import { DateBlock } from './DateBlock';
 import { DayFactsCard } from './DayFactsCard';
 import { DayHeader } from './DayHeader';
+import { FamilyClashNote } from './FamilyClashNote';
+import { FamilyOccasions } from './FamilyOccasions';
 import { FamilySection } from './FamilySection';
 import { HoursSection } from './HoursSection';
 import { SpiritsSection } from './SpiritsSection';
@@ -90,6 +92,7 @@ export function DayView({ date, onSelectDate }: DayViewProps): ReactNode {
         )}
         <SwipeArea testID="day-swipe" onSwipe={stepDate} style={styles.sections}>
           <WorshipCard date={date} isToday={isToday} summary={summary} />
+          <FamilyOccasions key={date} date={date} />
           {isToday && <WelcomeCard />}
           <Card style={styles.almanacCard}>
             <DateBlock day={day} />
@@ -104,7 +107,8 @@ export function DayView({ date, onSelectDate }: DayViewProps): ReactNode {
             />
           </Card>
           <DayFactsCard day={day} />
-          <FamilySection day={day} />
+          <FamilyClashNote day={day} />
+          <FamilySection />
           <HoursSection day={day} isToday={isToday} />
           <SpiritsSection day={day} />
           <TaiSuiSection day={day} />

@@ -1,0 +1,34 @@
+import { useMemo } from 'react';
+
+import type { IsoDate } from '../../domain/calendar/isoDate';
+import {
+  compareDates,
+  listHouseholdOccurrences,
+  type FamilyDateOccurrence,
+} from '../../domain/reminders/anniversary';
+import { listEventOccurrences, type EventOccurrence } from '../../domain/worship/worshipEvents';
+import { useStores } from '../../store/appContext';
+import { useRecordList } from '../../store/useRecordList';
+
+export type CalendarEntry = EventOccurrence | FamilyDateOccurrence;
+
+export function isFamilyEntry(entry: CalendarEntry): entry is FamilyDateOccurrence {
+  return 'familyDate' in entry;
+}
+
+export function getEntryKey(entry: CalendarEntry): string {
+  return `${entry.date} ${isFamilyEntry(entry) ? entry.familyDate.id : entry.event.id}`;
+}
+
+/** Returns the entries in `startDate`..`endDate` by date, with a day's worship events first. */
+export function useCalendarEntries(startDate: IsoDate, endDate: IsoDate): CalendarEntry[] {
+  const familyDates = useRecordList(useStores().persistent.familyDates);
+  return useMemo(
+    () =>
+      [
+        ...listEventOccurrences(startDate, endDate),
+        ...listHouseholdOccurrences(familyDates, startDate, endDate),
+      ].sort(compareDates),
+    [familyDates, startDate, endDate],
+  );
+}

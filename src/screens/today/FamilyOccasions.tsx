@@ -1,0 +1,72 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useMemo, useState, type ReactNode } from 'react';
+
+import type { IsoDate } from '../../domain/calendar/isoDate';
+import {
+  listHouseholdOccurrences,
+  type FamilyDateOccurrence,
+} from '../../domain/reminders/anniversary';
+import { getZodiacProfile } from '../../domain/reminders/familyDate';
+import { listSubstitutionNotes, listZodiacFacts } from '../../i18n/describeFamilyDate';
+import { familyDateStrings } from '../../i18n/strings/familyDates';
+import { useStores } from '../../store/appContext';
+import { useRecordList } from '../../store/useRecordList';
+import { ListCard } from '../../ui/Card';
+import { FamilyRow } from '../../ui/FamilyRow';
+import { ListRow } from '../../ui/ListRow';
+import { useLanguage, useStrings } from '../../ui/useLanguage';
+
+/** More rows would push the almanac far down the screen. */
+const COLLAPSED_ROW_COUNT = 3;
+
+/** The family dates on `date`, with the death anniversaries in a card of their own. */
+export function FamilyOccasions({ date }: { date: IsoDate }): ReactNode {
+  const familyDates = useRecordList(useStores().persistent.familyDates);
+  const occurrences = useMemo(
+    () => listHouseholdOccurrences(familyDates, date, date),
+    [familyDates, date],
+  );
+  return (
+    <>
+      <OccasionCard
+        occurrences={occurrences.filter(({ familyDate }) => familyDate.kind !== 'deathAnniversary')}
+      />
+      <OccasionCard
+        occurrences={occurrences.filter(({ familyDate }) => familyDate.kind === 'deathAnniversary')}
+      />
+    </>
+  );
+}
+
+function OccasionCard({ occurrences }: { occurrences: FamilyDateOccurrence[] }): ReactNode {
+  const language = useLanguage();
+  const strings = useStrings(familyDateStrings);
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (occurrences.length === 0) return null;
+
+  const visibleOccurrences = isExpanded ? occurrences : occurrences.slice(0, COLLAPSED_ROW_COUNT);
+  const hiddenCount = occurrences.length - visibleOccurrences.length;
+  return (
+    <ListCard>
+      {visibleOccurrences.map((occurrence) => (
+        <FamilyRow
+          key={occurrence.familyDate.id}
+          familyDate={occurrence.familyDate}
+          pill={{ text: strings.formatOccasion(occurrence), tone: 'accent' }}
+          factLines={[
+            listZodiacFacts(getZodiacProfile(occurrence.familyDate, occurrence.date), language),
+            listSubstitutionNotes(occurrence, language),
+          ]}
+        />
+      ))}
+      {hiddenCount > 0 && (
+        <ListRow
+          title={strings.formatShowMore(hiddenCount)}
+          isSecondary
+          trailingIcon={ChevronDown}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </ListCard>
+  );
+}
