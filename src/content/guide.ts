@@ -31,6 +31,7 @@ export type TableItemKind = (typeof TABLE_ITEM_KINDS)[number];
 export interface TableItem {
   kind: TableItemKind;
   label: LocalizedText;
+  /** For `fruit`, the number of kinds. */
   count?: number;
 }
 

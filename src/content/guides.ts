@@ -52,9 +52,9 @@ function listSearchTexts({ title, summary, aliases }: Guide): string[] {
 }
 
 /**
- * Returns the guides whose title, summary or alias, in either language, contains `query`, then the
- * main guide of each matching event. If there are none, `query` is treated as a sentence
- * (搬家要拜什麼), and the result is the guides with a title or alias that it contains.
+ * Returns the guides whose title, summary or alias, in either language, equals `query`, then those
+ * that contain it, then the main guide of each matching event. If there are none, `query` is read as
+ * a sentence (搬家要拜什麼), and the result is the guides with such a text inside it.
  */
 export function searchGuideIds(query: string): string[] {
   const normalizedQuery = normalizeSearchText(query);

@@ -12,7 +12,7 @@ export const guideNoteStrings = defineTranslations(
     formatTooLong: (excessLength: number) => `多了 ${excessLength} 個字，請刪短一點再儲存。`,
   },
   {
-    title: 'Our family’s way',
+    title: "Our family's way",
     add: 'Write down our way',
     edit: 'Edit',
     invitation:

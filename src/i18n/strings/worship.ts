@@ -39,7 +39,7 @@ export const worshipStrings = defineTranslations(
     feastBeforeTouyaNote: 'Many start these feasts only in the 2nd lunar month.',
     noUpcomingDays: 'The almanac ends with 2100, and has no later worship day.',
     openEvent: 'About this day',
-    dayEventsTitle: 'This day’s worship',
+    dayEventsTitle: "This day's worship",
     howToWorship: 'What to do',
     whatToBuy: 'What to buy',
     formatShoppingList: (date) => `Shopping list for ${date}`,

@@ -35,3 +35,19 @@ test('a date opens Today for that day', async () => {
 
   expect(screen.getByText('2月5日拜什麼')).toBeOnTheScreen();
 });
+
+test('a guide opens with the event’s date', async () => {
+  await openEvent('關聖帝君聖誕');
+
+  await press(/^拜關聖帝君/);
+
+  expect(screen.getByText('農曆六月廿四')).toBeOnTheScreen();
+});
+
+test('opens the shopping list of the event’s date', async () => {
+  await openEvent('除夕');
+
+  await press('2月5日的採買清單');
+
+  expect(screen.getByRole('checkbox', { name: /年糕/ })).toBeOnTheScreen();
+});

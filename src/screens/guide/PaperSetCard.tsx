@@ -23,7 +23,7 @@ interface PaperSetCardProps {
 }
 
 /** At text scale 1. */
-const MIN_CELL_WIDTH = 84;
+const MIN_CELL_WIDTHS = { 'zh-TW': 80, en: 104 };
 const MAX_DRAWING_WIDTH = 104;
 
 export function PaperSetCard({ recipient, paperIds }: PaperSetCardProps): ReactNode {
@@ -33,10 +33,12 @@ export function PaperSetCard({ recipient, paperIds }: PaperSetCardProps): ReactN
   const { textScale } = useTheme();
   const openTerm = useOpenTerm();
   const cardWidth = useCardContentWidth();
-  const columnCount = Math.max(
+  const maxColumnCount = Math.max(
     2,
-    Math.floor(cardWidth / (MIN_CELL_WIDTH * Math.max(textScale, 1))),
+    Math.floor(cardWidth / (MIN_CELL_WIDTHS[language] * Math.max(textScale, 1))),
   );
+  // Evens out the rows: four papers are 2 + 2, not 3 + 1.
+  const columnCount = Math.ceil(paperIds.length / Math.ceil(paperIds.length / maxColumnCount));
   const cellWidth = Math.floor(cardWidth / columnCount);
 
   function getOrderText(index: number): string {
@@ -55,7 +57,7 @@ export function PaperSetCard({ recipient, paperIds }: PaperSetCardProps): ReactN
         style={[styles.cell, { width: cellWidth }]}
       >
         <PaperDrawing paperId={paperId} width={Math.min(cellWidth - 8, MAX_DRAWING_WIDTH)} />
-        <Text isBold isCentered maxFontSize={getFittingFontSize(label, cellWidth - 4)}>
+        <Text isBold isCentered maxFontSize={getFittingFontSize(label, cellWidth - 12)}>
           {label}
         </Text>
         <Text variant="caption" color="textSecondary" isCentered>

@@ -4,7 +4,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { formatTableItem, TableItemCell } from './TableItemCell';
+import { formatTableItem } from './formatTableItem';
+import { TableItemCell } from './TableItemCell';
 import type { OfferingTable, TableItem } from '../../content/guide';
 import { commonStrings } from '../../i18n/strings/common';
 import { guideStrings } from '../../i18n/strings/guide';
@@ -22,6 +23,7 @@ import { useTheme } from '../../ui/useTheme';
 const TABLE_OVERHANG = CARD_PADDING / 2;
 /** The table's padding and frame on each side. */
 const TABLE_INSET = 7;
+const MIN_COLUMN_COUNT = 3;
 const ICON_INDENT = 32;
 /** The apron and legs, in a box of 320 × 24 that stretches to the table's width. */
 const TABLE_FRONT = 'M14 0h292v24h-12q0-15-16-15h-92q-12 0-26 7-14-7-26-7H42q-16 0-16 15H14z';
@@ -39,11 +41,10 @@ export function TableDiagram({ table }: { table: OfferingTable }): ReactNode {
   const { title, facing, rows } = table;
 
   const tableWidth = useCardContentWidth() + 2 * TABLE_OVERHANG;
-  const columnCount = Math.max(3, ...rows.map((row) => row.length));
-  const cellWidth = Math.floor((tableWidth - 2 * TABLE_INSET) / columnCount);
-  const maxFontSize = Math.min(
-    ...rows.flat().map(({ label }) => getFittingFontSize(label[language], cellWidth - 4)),
-  );
+  const getCellWidth = (row: TableItem[]): number =>
+    Math.floor((tableWidth - 2 * TABLE_INSET) / Math.max(row.length, MIN_COLUMN_COUNT));
+  const getMaxFontSize = (row: TableItem[]): number =>
+    Math.min(...row.map(({ label }) => getFittingFontSize(label[language], getCellWidth(row) - 4)));
 
   function getRowName(rowIndex: number): string {
     if (rowIndex === 0) return strings.tableRows.far;
@@ -53,7 +54,7 @@ export function TableDiagram({ table }: { table: OfferingTable }): ReactNode {
   }
 
   function describeRow(row: TableItem[], rowIndex: number): string {
-    const items = row.map(({ label, count }) => formatTableItem(label[language], count));
+    const items = row.map((item) => formatTableItem(item, language));
     return strings.formatLabelledText(getRowName(rowIndex), joinItems(items));
   }
 
@@ -80,8 +81,8 @@ export function TableDiagram({ table }: { table: OfferingTable }): ReactNode {
                   <TableItemCell
                     key={index}
                     item={item}
-                    width={cellWidth}
-                    maxFontSize={maxFontSize}
+                    width={getCellWidth(row)}
+                    maxFontSize={getMaxFontSize(row)}
                   />
                 ))}
               </View>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
+import { formatTableItem } from './formatTableItem';
 import { TABLE_ITEM_SHAPES } from './tableItemShapes';
 import type { TableItem } from '../../content/guide';
 import { Text } from '../../ui/Text';
@@ -15,10 +16,6 @@ interface TableItemCellProps {
 }
 
 const DRAWING_SIZE = 52;
-
-export function formatTableItem(label: string, count: number | undefined): string {
-  return count === undefined ? label : `${label} ×${count}`;
-}
 
 /** One item on the red table: its drawing above its label and count. */
 export function TableItemCell({ item, width, maxFontSize }: TableItemCellProps): ReactNode {
@@ -36,7 +33,7 @@ export function TableItemCell({ item, width, maxFontSize }: TableItemCellProps):
         </G>
       </Svg>
       <Text variant="label" color="onPrimary" isCentered maxFontSize={maxFontSize}>
-        {formatTableItem(item.label[language], item.count)}
+        {formatTableItem(item, language)}
       </Text>
     </View>
   );

@@ -1,19 +1,19 @@
-import { getAlmanacDay, type AlmanacDay } from '../../domain/almanac/almanacDay';
+import { searchDates } from '../../domain/almanac/dateSearch';
 import { addDays, type IsoDate } from '../../domain/calendar/isoDate';
-import { iterateDates } from '../../domain/calendar/supportedRange';
 import { findNextRuleDate } from '../../domain/worship/dateRule';
 
 export interface OpeningPeriod {
   endDate: IsoDate;
-  favourableDays: AlmanacDay[];
+  /** The dates that favour 開市. */
+  dates: IsoDate[];
 }
 
 const FIRST_LUNAR_DAY = 4;
 const LAST_LUNAR_DAY = 15;
 
 /**
- * Returns the first period of lunar 1/4 to 1/15 that ends on or after `fromDate`, with its days
- * that favour 開市, or null when the supported range has no such period.
+ * Returns the first period of lunar 1/4 to 1/15 that ends on or after `fromDate`, or null when the
+ * supported range has none.
  */
 export function findOpeningPeriod(fromDate: IsoDate): OpeningPeriod | null {
   const endDate = findNextRuleDate(
@@ -21,13 +21,12 @@ export function findOpeningPeriod(fromDate: IsoDate): OpeningPeriod | null {
     fromDate,
   );
   if (endDate === null) return null;
-  const favourableDays = [
-    ...iterateDates(addDays(endDate, FIRST_LUNAR_DAY - LAST_LUNAR_DAY), endDate),
-  ]
-    .map(getAlmanacDay)
-    .filter(
-      ({ favourable, unfavourable }) =>
-        favourable.includes('open-business') && !unfavourable.includes('open-business'),
-    );
-  return { endDate, favourableDays };
+  const startDate = addDays(endDate, FIRST_LUNAR_DAY - LAST_LUNAR_DAY);
+  const results = searchDates({
+    activityId: 'open-business',
+    startDate,
+    endDate,
+    excludedAnimals: [],
+  });
+  return { endDate, dates: results.map(({ gregorianDate }) => gregorianDate) };
 }

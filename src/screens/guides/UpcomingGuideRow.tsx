@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 
 import type { UpcomingGuide } from './upcomingGuides';
 import { getEventText } from '../../content/events';
-import { countDaysBetween } from '../../domain/calendar/isoDate';
+import { getGuide } from '../../content/guides';
+import { countDaysBetween, getWeekday } from '../../domain/calendar/isoDate';
 import { dateFormats } from '../../i18n/dates/dateFormats';
 import { commonStrings } from '../../i18n/strings/common';
 import { useToday } from '../../store/useDevice';
@@ -12,13 +13,16 @@ import { useLanguage, useStrings } from '../../ui/useLanguage';
 export function UpcomingGuideRow({ guideId, date, eventId }: UpcomingGuide): ReactNode {
   const format = useStrings(dateFormats);
   const { joinFacts } = useStrings(commonStrings);
-  const { shortName } = getEventText(eventId, useLanguage());
+  const language = useLanguage();
+  const { shortName } = getEventText(eventId, language);
+  const isEventInTitle = getGuide(guideId).title[language].includes(shortName);
+  const detail = isEventInTitle ? format.formatShortWeekday(getWeekday(date)) : shortName;
   const daysUntil = countDaysBetween(useToday(), date);
   return (
     <GuideRow
       guideId={guideId}
       date={date}
-      subtitle={joinFacts([format.formatMonthDay(date), shortName])}
+      subtitle={joinFacts([format.formatMonthDay(date), detail])}
       pill={{ text: format.formatCountdown(daysUntil) }}
     />
   );

@@ -13,6 +13,39 @@ describe('the top block', () => {
     expect(screen.getByText('謝土地公，再拜地基主')).toBeOnTheScreen();
   });
 
+  test('怎麼拜 opens the only guide of the shown date', async () => {
+    await renderOn('2027-02-13');
+    await press('後一天');
+
+    await press('怎麼拜');
+
+    expect(screen.getByText(/^玉皇.*今天是農曆正月初九/)).toBeOnTheScreen();
+  });
+
+  test('怎麼拜 lists the guides of a day with several', async () => {
+    await renderOn('2027-01-23');
+
+    await press('怎麼拜');
+
+    expect(screen.getByRole('button', { name: '拜地基主，年節、入宅時拜' })).toBeOnTheScreen();
+  });
+
+  test('要買什麼 opens the day’s shopping list', async () => {
+    await renderOn('2027-01-23');
+
+    await press('要買什麼');
+
+    expect(screen.getByRole('checkbox', { name: /麻糬/ })).toBeOnTheScreen();
+  });
+
+  test('the headline opens the event', async () => {
+    await renderOn('2027-01-23');
+
+    await press('今天拜什麼，尾牙，謝土地公，再拜地基主，看由來和日期');
+
+    expect(screen.getByRole('heading', { name: '日期' })).toBeOnTheScreen();
+  });
+
   test('counts down to the next worship day', async () => {
     await renderOn('2027-01-23');
 

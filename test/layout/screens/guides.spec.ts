@@ -18,6 +18,17 @@ async function openGuide(app, guideId, launchOptions) {
   await app.press(summary[app.language]);
 }
 
+async function saveTableScreenshots(page, variant, guideId) {
+  const tables = await page.getByRole('img').and(page.locator('div')).all();
+  await page.setViewportSize({ ...variant.viewport, height: 1200 });
+  for (const [index, table] of tables.entries()) {
+    await table.screenshot({
+      path: `test-output/screenshots/${variant.name}/table-${guideId}-${index + 1}.png`,
+    });
+  }
+  await page.setViewportSize(variant.viewport);
+}
+
 test('the library', async ({ app }) => {
   await app.launch();
   await app.openTab('Guides');
@@ -83,12 +94,6 @@ for (const guideId of GUIDE_IDS) {
     test.skip(!ALL_GUIDES_VARIANT_NAMES.includes(variant.name));
     await openGuide(app, guideId);
     await app.checkScreen(`guide-${guideId}`);
-    for (const [index, table] of (
-      await page.getByRole('img').and(page.locator('div')).all()
-    ).entries()) {
-      await table.screenshot({
-        path: `test-output/screenshots/${variant.name}/table-${guideId}-${index + 1}.png`,
-      });
-    }
+    await saveTableScreenshots(page, variant, guideId);
   });
 }
