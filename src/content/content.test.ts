@@ -1,21 +1,34 @@
 import { getEventText, searchEventIds } from './events';
+import { getQuestionText, QUESTION_IDS } from './questions';
 import { getTermText } from './terms';
-import { ACTIVITY_IDS, ACTIVITY_NOTE_IDS } from '../domain/almanac/activityIds';
-import { DAY_OFFICER_IDS } from '../domain/almanac/dayOfficers';
-import { MARKER_IDS } from '../domain/almanac/markers';
-import { SOLAR_TERM_IDS } from '../domain/calendar/solarTermIds';
+import { TERM_IDS_BY_SUBJECT } from './termSubjects';
+import zhQuestions from './zh-TW/questions.json';
+import { TERM_IDS } from '../domain/almanac/termIds';
 import { WORSHIP_EVENTS } from '../domain/worship/worshipEvents';
 
-const TERM_IDS = [
-  ...ACTIVITY_IDS,
-  ...ACTIVITY_NOTE_IDS,
-  ...DAY_OFFICER_IDS,
-  ...SOLAR_TERM_IDS,
-  ...MARKER_IDS,
-];
+test('the 171 almanac terms, 65 worship terms and 27 papers have distinct ids', () => {
+  expect(TERM_IDS).toHaveLength(263);
+  expect(new Set(TERM_IDS).size).toBe(263);
+});
 
-test('the 113 activities, 12 officers, 24 solar terms and 8 markers have distinct ids', () => {
-  expect(new Set(TERM_IDS).size).toBe(157);
+test('every term is in exactly one subject', () => {
+  expect(Object.values(TERM_IDS_BY_SUBJECT).flat().sort()).toEqual([...TERM_IDS].sort());
+});
+
+test('every question is in exactly one topic', () => {
+  expect([...QUESTION_IDS].sort()).toEqual(Object.keys(zhQuestions).sort());
+});
+
+test('a term has a note in both languages or in neither', () => {
+  const mismatchedIds = TERM_IDS.filter(
+    (id) => 'note' in getTermText(id, 'zh-TW') !== 'note' in getTermText(id, 'en'),
+  );
+
+  expect(mismatchedIds).toEqual([]);
+});
+
+test('every English label starts with a capital letter, for the A–Z list', () => {
+  expect(TERM_IDS.filter((id) => !/^[A-Z]/.test(getTermText(id, 'en').label))).toEqual([]);
 });
 
 test('every Chinese gloss has two to four characters', () => {
@@ -37,8 +50,22 @@ describe.each(['zh-TW', 'en'])('in %s', (language) => {
     );
   }
 
-  test('every term has its own explanation', () => {
-    expect(new Set(TERM_IDS.map((id) => getTermText(id, language).plainText)).size).toBe(157);
+  test.each(['label', 'plainText'])('every term has its own %s', (field) => {
+    const texts = TERM_IDS.map((id) => getTermText(id, language)[field]);
+
+    expect(texts.filter((text, index) => !text || texts.indexOf(text) !== index)).toEqual([]);
+  });
+
+  test('every term has a gloss', () => {
+    expect(TERM_IDS.filter((id) => !getTermText(id, language).gloss)).toEqual([]);
+  });
+
+  test('every question has its text and an answer', () => {
+    const incompleteTexts = QUESTION_IDS.map((id) => getQuestionText(id, language)).filter(
+      ({ question, answerParagraphs }) => !question || !answerParagraphs[0],
+    );
+
+    expect(incompleteTexts).toEqual([]);
   });
 
   test('every event has a name, a short name, an action and a description', () => {

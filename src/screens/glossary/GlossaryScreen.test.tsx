@@ -1,0 +1,89 @@
+import { screen } from '@testing-library/react-native';
+
+import { press, renderApp, typeText } from '../../../test/support/renderApp';
+
+const SEARCH_LABEL = '搜尋名詞和問題';
+
+async function openGlossary() {
+  await renderApp();
+  await press('拜拜', 'tab');
+  await press('名詞解釋');
+}
+
+test('a subject lists only its own terms', async () => {
+  await openGlossary();
+
+  await press('婚嫁', 'radio');
+
+  expect(screen.getByRole('button', { name: '三娘煞，婚嫁避開' })).toBeOnTheScreen();
+  expect(screen.queryByRole('heading', { name: '曆法' })).toBeNull();
+});
+
+test('the list renders only its first rows', async () => {
+  await openGlossary();
+
+  expect(screen.getByRole('button', { name: '宜，適合做' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^安葬/ })).toBeNull();
+});
+
+test('a search result opens the term sheet', async () => {
+  await openGlossary();
+  await typeText(SEARCH_LABEL, '作牙');
+
+  await press('作牙，拜土地公');
+
+  expect(screen.getByText(/每個月的初二和十六拜土地公/)).toBeOnTheScreen();
+});
+
+test('a search covers the questions and every subject, whichever is selected', async () => {
+  await openGlossary();
+  await press('婚嫁', 'radio');
+
+  await typeText(SEARCH_LABEL, '水果');
+
+  expect(screen.getByRole('button', { name: /^五果/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: '拜拜用什麼水果？' })).toBeOnTheScreen();
+});
+
+test('a search without results offers the way back to the list', async () => {
+  await openGlossary();
+  await typeText(SEARCH_LABEL, '太空船');
+  expect(screen.getByText('找不到這個詞')).toBeOnTheScreen();
+
+  await press('清除搜尋');
+
+  expect(screen.getByRole('heading', { name: '曆法' })).toBeOnTheScreen();
+});
+
+describe('a question', () => {
+  async function expandQuestion() {
+    await openGlossary();
+    await press('常見問題', 'radio');
+    await press('供品要單數還是雙數？');
+  }
+
+  test('shows its answer when pressed', async () => {
+    await expandQuestion();
+
+    expect(screen.getByRole('button', { name: '供品要單數還是雙數？' })).toBeExpanded();
+    expect(screen.getByText(/茶杯和酒杯，用單數/)).toBeOnTheScreen();
+  });
+
+  test('hides its answer when pressed again', async () => {
+    await expandQuestion();
+
+    await press('供品要單數還是雙數？');
+
+    expect(screen.queryByText(/茶杯和酒杯，用單數/)).toBeNull();
+  });
+});
+
+test('in English the list starts at A, with the Chinese name of each term', async () => {
+  await renderApp({ languageCode: 'en' });
+  await press('Guides', 'tab');
+
+  await press('Glossary');
+
+  expect(screen.getByRole('heading', { name: 'A' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Acupuncture, 針灸/ })).toBeOnTheScreen();
+});
