@@ -24,6 +24,13 @@ interface PrayerCardProps {
 }
 
 const PLACEHOLDER = /(\{lunarDate\}|\[[^\]]+\])/;
+const SHORT_CHINESE_PHRASE = /^[\u4E00-\u9FFF]{2,4}$/;
+const WORD_JOINER = '\u2060';
+
+/** Keeps a phrase such as 姓名 on one line, and returns any other text unchanged. */
+function preventShortPhraseBreak(text: string): string {
+  return SHORT_CHINESE_PHRASE.test(text) ? [...text].join(WORD_JOINER) : text;
+}
 
 /** A prayer under its recipient, with the lunar date filled in and the blanks highlighted. */
 export function PrayerCard({ prayer, date, magnification = 1.1 }: PrayerCardProps): ReactNode {
@@ -40,14 +47,14 @@ export function PrayerCard({ prayer, date, magnification = 1.1 }: PrayerCardProp
   function renderBlank(description: string, key: number): ReactNode {
     return (
       <Text key={key} isBold style={[sizeStyle, { backgroundColor: colors.surfaceWarning }]}>
-        {strings.formatBlank(description)}
+        {strings.formatBlank(preventShortPhraseBreak(description))}
       </Text>
     );
   }
 
   function renderSegment(segment: string, index: number): ReactNode {
     if (segment.startsWith('[')) return renderBlank(segment.slice(1, -1), index);
-    if (segment !== '{lunarDate}') return segment;
+    if (segment !== '{lunarDate}') return preventShortPhraseBreak(segment);
     if (!isSupportedDate(date)) return renderBlank(strings.lunarDateBlank, index);
     const lunarDate = toLunarDate(date);
     return (

@@ -57,7 +57,7 @@ export const guideStrings = defineTranslations(
     tableRows: { far: 'Far row', near: 'Near row' },
     formatTableRow: (rowNumber) => `Row ${rowNumber}`,
     formatItemCount: (label, count) => `${label} ×${count}`,
-    formatKindCount: (label, count) => `${label} (${count}\u00A0kinds)`,
+    formatKindCount: (label, count) => `${count} kinds of ${label.toLowerCase()}`,
     tableOrder: 'Each row from left to right',
     stepsTitle: 'Steps',
     startSteps: 'Guide me step by step',

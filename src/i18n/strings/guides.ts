@@ -42,7 +42,7 @@ export const guidesStrings = defineTranslations(
       'Try another word, such as “moving” or “tomb”. The glossary explains single terms.',
     clearSearch: 'Show all guides',
     newYearListSeal: '年',
-    newYearListTitle: 'New Year shopping list',
-    newYearListSummary: 'The Eve to day 5, before markets close',
+    newYearListTitle: 'New Year shopping',
+    newYearListSummary: 'One list, from the Eve to day 5',
   },
 );

@@ -9,10 +9,14 @@ async function renderGuide(guideId, date = '2027-01-23') {
   return services;
 }
 
+function removeWordJoiners(text) {
+  return text.replaceAll('\u2060', '');
+}
+
 function listPaperNames() {
   return screen
     .getAllByRole('button', { name: /，(先燒|再燒|最後)$/ })
-    .map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
+    .map(({ props }) => props.accessibilityLabel);
 }
 
 test.each(['下午 1 點到 5 點', '廚房或後門，用矮桌', '朝屋內，面向客廳', '3 炷，1 炷也可以'])(
@@ -118,7 +122,9 @@ describe('the prayer', () => {
   ])('on %s reads %s', async (date, expectedText) => {
     await renderGuide('dijizhu', date);
 
-    expect(screen.getByText(expectedText, { exact: false })).toBeOnTheScreen();
+    expect(
+      screen.getByText(expectedText, { exact: false, normalizer: removeWordJoiners }),
+    ).toBeOnTheScreen();
   });
 
   test('spells out the lunar date in English', async () => {

@@ -15,7 +15,10 @@ export function UpcomingGuideRow({ guideId, date, eventId }: UpcomingGuide): Rea
   const { joinFacts } = useStrings(commonStrings);
   const language = useLanguage();
   const { shortName } = getEventText(eventId, language);
-  const isEventInTitle = getGuide(guideId).title[language].includes(shortName);
+  // English names an event and its guide in different words, so the Chinese names decide.
+  const isEventInTitle = getGuide(guideId).title['zh-TW'].includes(
+    getEventText(eventId, 'zh-TW').shortName,
+  );
   const detail = isEventInTitle ? format.formatShortWeekday(getWeekday(date)) : shortName;
   const daysUntil = countDaysBetween(useToday(), date);
   return (
