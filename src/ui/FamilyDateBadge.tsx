@@ -1,6 +1,6 @@
 import Cake from 'lucide-react-native/icons/cake';
-import Flame from 'lucide-react-native/icons/flame';
-import Flower2 from 'lucide-react-native/icons/flower-2';
+import Flower from 'lucide-react-native/icons/flower';
+import House from 'lucide-react-native/icons/house';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,8 +17,8 @@ import { RADIUS } from '../theme/metrics';
 
 export const FAMILY_KIND_ICONS: Record<FamilyDateKind, IconSource> = {
   lunarBirthday: Cake,
-  deathAnniversary: Flower2,
-  householdWorship: Flame,
+  deathAnniversary: Flower,
+  householdWorship: House,
 };
 
 const DIAMETER = 48;

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { FamilyRow } from './FamilyRow';
 import { useLanguage, useStrings } from './useLanguage';
 import { countDaysBetween, getDateParts, getWeekday } from '../domain/calendar/isoDate';
+import { toLunarDate } from '../domain/calendar/lunarDate';
 import { findNextOccurrence } from '../domain/reminders/anniversary';
 import {
   getZodiacProfile,
@@ -34,8 +35,11 @@ export const FamilyDateRow = memo(function FamilyDateRow(props: FamilyDateRowPro
     listFamilyDateRules(Object.values(records), familyDate.id).some((rule) => rule.enabled),
   );
 
-  const lunarDate = format.formatLabelledLunarDate(familyDate);
   const anniversary = findNextOccurrence(familyDate, today);
+  // 對年 can be a month earlier than the stored lunar date.
+  const lunarDate = format.formatLabelledLunarDate(
+    anniversary?.isFirstDeathAnniversary ? toLunarDate(anniversary.date) : familyDate,
+  );
   if (anniversary === null) {
     return (
       <FamilyRow familyDate={familyDate} headline={strings.noNextDate} factLines={[[lunarDate]]} />
@@ -54,7 +58,7 @@ export const FamilyDateRow = memo(function FamilyDateRow(props: FamilyDateRowPro
         text: format.formatCountdown(daysUntil),
         tone: daysUntil <= MAX_IMMINENT_DAY_COUNT ? 'accent' : 'ink',
       }}
-      headline={`${dateText} ${format.formatShortWeekday(getWeekday(date))}`}
+      headline={strings.formatNextDate(dateText, format.formatShortWeekday(getWeekday(date)))}
       factLines={[
         [strings.formatOccasion({ ...anniversary, familyDate }), lunarDate],
         listSubstitutionNotes(anniversary, language),

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FactLine } from './FactLine';
 import { FamilyDateBadge } from './FamilyDateBadge';
 import { Icon } from './Icon';
 import { Pill } from './Pill';
@@ -23,7 +24,7 @@ interface FamilyRowProps {
   pill?: { text: string; tone: Tone };
   /** Below the name, in ink. */
   headline?: string;
-  /** Each inner array is one line of facts. Empty lines are left out. */
+  /** Each inner array is one line of facts. */
   factLines: string[][];
 }
 
@@ -33,24 +34,27 @@ const DECORATION_WIDTH = 96;
 /** A family date's badge, name and details in a ListCard. Opens the editor. */
 export function FamilyRow({ familyDate, pill, headline, factLines }: FamilyRowProps): ReactNode {
   const navigation = useNavigation();
-  const { joinFacts, joinPhrases } = useStrings(commonStrings);
+  const { joinPhrases } = useStrings(commonStrings);
   const { isLargeText } = useTheme();
   const cardWidth = useCardContentWidth();
 
   const { id, kind, name, lunarYear } = familyDate;
   const title = insertWordBreaks(name);
   const titleWidth = cardWidth - DECORATION_WIDTH;
+  const detailsWidth = isLargeText ? cardWidth : titleWidth;
   const phrases = [name, pill?.text, headline, ...factLines.flat()];
   const details = (
     <View>
-      {headline !== undefined && <Text>{headline}</Text>}
-      {factLines
-        .filter((facts) => facts.length > 0)
-        .map((facts, index) => (
-          <Text key={index} variant="caption" color="textSecondary">
-            {joinFacts(facts)}
-          </Text>
-        ))}
+      {headline !== undefined && <FactLine facts={[headline]} availableWidth={detailsWidth} />}
+      {factLines.map((facts, index) => (
+        <FactLine
+          key={index}
+          facts={facts}
+          availableWidth={detailsWidth}
+          variant="caption"
+          color="textSecondary"
+        />
+      ))}
     </View>
   );
 

@@ -5,6 +5,7 @@ export const familyDateEditorStrings = defineTranslations(
     addTitle: '新增日子',
     editTitle: '修改日子',
     kindLabel: '要記什麼日子',
+    kinds: { lunarBirthday: '生日', deathAnniversary: '忌日', householdWorship: '自家拜拜' },
     nameLabels: { lunarBirthday: '稱呼', deathAnniversary: '稱呼', householdWorship: '名稱' },
     namePlaceholders: {
       lunarBirthday: '例如：阿嬤',
@@ -28,10 +29,10 @@ export const familyDateEditorStrings = defineTranslations(
     formatGregorianOrigin: (date: string) => `國曆${date}`,
     formatBeforeNewYearNote: (yearName: string) => `那天還沒過農曆年，所以算${yearName}。`,
     nextDateTitle: '下一次',
-    day29Note: '這次的農曆月份只有 29 天，所以用廿九。',
-    regularMonthNote: '這一年沒有這個閏月，所以用平常的那個月。',
+    day29Note: '這個月沒有三十，改在廿九。',
+    regularMonthNote: '這一年沒有這個閏月，改在平常的那個月。',
     firstDeathAnniversaryNote: '這次是對年：過世滿十二個農曆月，閏月也算一個月。',
-    reminderSwitch: '到時候提醒我',
+    reminderSwitch: '提醒我',
     invalidFormNotice: '還不能儲存，請看下面的紅字。',
     nameErrors: { empty: '這一格還沒填。', duplicate: '這個日子已經記過了。' },
     formatNameLengthError: (maxLength: number, length: number) =>
@@ -58,6 +59,7 @@ export const familyDateEditorStrings = defineTranslations(
     addTitle: 'Add a date',
     editTitle: 'Edit date',
     kindLabel: 'Kind of date',
+    kinds: { lunarBirthday: 'Birthday', deathAnniversary: 'Memorial', householdWorship: 'Worship' },
     nameLabels: { lunarBirthday: 'Name', deathAnniversary: 'Name', householdWorship: 'Occasion' },
     namePlaceholders: {
       lunarBirthday: 'e.g. Grandma',
@@ -89,7 +91,7 @@ export const familyDateEditorStrings = defineTranslations(
       `That day was before Lunar New Year, so it belongs to the ${yearName}.`,
     nextDateTitle: 'Next date',
     day29Note: 'This time the lunar month has only 29 days, so the 29th is used.',
-    regularMonthNote: 'This year does not have that leap month, so the regular month is used.',
+    regularMonthNote: 'That year does not have this leap month, so the regular month is used.',
     firstDeathAnniversaryNote:
       'This is the first memorial day: twelve lunar months after the death, counting a leap month.',
     reminderSwitch: 'Remind me',

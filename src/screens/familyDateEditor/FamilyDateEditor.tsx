@@ -2,7 +2,13 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useRef, useState, type ReactNode } from 'react';
 
 import { DateCard } from './DateCard';
-import { createForm, findNameError, parseSchedule, type FamilyDateForm } from './familyDateForm';
+import {
+  changeFormKind,
+  createForm,
+  findNameError,
+  parseSchedule,
+  type FamilyDateForm,
+} from './familyDateForm';
 import { NameCard } from './NameCard';
 import { NextDateCard } from './NextDateCard';
 import { ReminderCard } from './ReminderCard';
@@ -86,7 +92,8 @@ export function FamilyDateEditor(props: FamilyDateEditorProps): ReactNode {
         <NameCard
           form={form}
           error={isSubmitted || name !== '' ? nameError : null}
-          onChange={updateForm}
+          onChangeKind={(kind) => setForm(changeFormKind(form, kind, initialForm))}
+          onChangeName={(newName) => updateForm({ name: newName })}
         />
         <DateCard
           form={form}

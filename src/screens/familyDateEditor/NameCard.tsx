@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 
 import type { FamilyDateForm, NameError } from './familyDateForm';
-import { convertDateInput } from '../../domain/calendar/dateInput';
 import type { FamilyDateKind } from '../../domain/reminders/familyDate';
 import { countCharacters, MAX_NAME_LENGTH } from '../../domain/userText';
 import { familyDateEditorStrings } from '../../i18n/strings/familyDateEditor';
-import { familyDateStrings } from '../../i18n/strings/familyDates';
 import { Card } from '../../ui/Card';
 import { FieldError } from '../../ui/FieldError';
 import { SegmentedControl } from '../../ui/SegmentedControl';
@@ -16,20 +14,13 @@ import { useStrings } from '../../ui/useLanguage';
 interface NameCardProps {
   form: FamilyDateForm;
   error: NameError | null;
-  onChange: (changes: Partial<FamilyDateForm>) => void;
+  onChangeKind: (kind: FamilyDateKind) => void;
+  onChangeName: (name: string) => void;
 }
 
 /** The kind and the name. */
-export function NameCard({ form, error, onChange }: NameCardProps): ReactNode {
+export function NameCard({ form, error, onChangeKind, onChangeName }: NameCardProps): ReactNode {
   const strings = useStrings(familyDateEditorStrings);
-  const { kinds } = useStrings(familyDateStrings);
-
-  function changeKind(kind: FamilyDateKind): void {
-    // A worship day has no year, which a Gregorian date needs.
-    const dateInput =
-      kind === 'householdWorship' ? convertDateInput(form.dateInput, 'lunar') : form.dateInput;
-    onChange({ kind, dateInput });
-  }
 
   function formatError(nameError: NameError): string {
     if (nameError !== 'tooLong') return strings.nameErrors[nameError];
@@ -40,9 +31,9 @@ export function NameCard({ form, error, onChange }: NameCardProps): ReactNode {
     <Card style={{ gap: 8 }}>
       <SegmentedControl
         label={strings.kindLabel}
-        options={kinds}
+        options={strings.kinds}
         value={form.kind}
-        onChange={changeKind}
+        onChange={onChangeKind}
       />
       <Text isBold aria-hidden style={{ marginTop: 4 }}>
         {strings.nameLabels[form.kind]}
@@ -51,7 +42,7 @@ export function NameCard({ form, error, onChange }: NameCardProps): ReactNode {
         label={strings.nameLabels[form.kind]}
         placeholder={strings.namePlaceholders[form.kind]}
         value={form.name}
-        onChangeText={(name) => onChange({ name })}
+        onChangeText={onChangeName}
         isInvalid={error !== null}
         autoCapitalize="words"
         enterKeyHint="done"

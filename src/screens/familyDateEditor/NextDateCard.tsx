@@ -5,12 +5,11 @@ import { countDaysBetween, getWeekday } from '../../domain/calendar/isoDate';
 import { toLunarDate } from '../../domain/calendar/lunarDate';
 import { findNextOccurrence, type FamilyDateSchedule } from '../../domain/reminders/anniversary';
 import { dateFormats } from '../../i18n/dates/dateFormats';
-import { commonStrings } from '../../i18n/strings/common';
 import { familyDateEditorStrings } from '../../i18n/strings/familyDateEditor';
 import { familyDateStrings } from '../../i18n/strings/familyDates';
 import { useToday } from '../../store/useDevice';
-import { getFittingFontSize } from '../../theme/typography';
 import { Card } from '../../ui/Card';
+import { FactLine } from '../../ui/FactLine';
 import { Note } from '../../ui/Note';
 import { Pill } from '../../ui/Pill';
 import { Text } from '../../ui/Text';
@@ -21,7 +20,6 @@ import { useStrings } from '../../ui/useLanguage';
 export function NextDateCard({ schedule }: { schedule: FamilyDateSchedule }): ReactNode {
   const strings = useStrings(familyDateEditorStrings);
   const { noNextDate } = useStrings(familyDateStrings);
-  const { joinFacts } = useStrings(commonStrings);
   const format = useStrings(dateFormats);
   const cardWidth = useCardContentWidth();
   const today = useToday();
@@ -29,7 +27,6 @@ export function NextDateCard({ schedule }: { schedule: FamilyDateSchedule }): Re
   if (anniversary === null) return <Note text={noNextDate} />;
 
   const { date } = anniversary;
-  const dateText = format.formatDate(date);
   return (
     <Card style={styles.card}>
       <View accessible>
@@ -40,15 +37,19 @@ export function NextDateCard({ schedule }: { schedule: FamilyDateSchedule }): Re
             tone={schedule.kind === 'deathAnniversary' ? 'ink' : 'accent'}
           />
         </View>
-        <Text variant="screenTitle" maxFontSize={getFittingFontSize(dateText, cardWidth)}>
-          {dateText}
-        </Text>
-        <Text color="textSecondary">
-          {joinFacts([
+        <FactLine
+          facts={[format.formatDate(date)]}
+          availableWidth={cardWidth}
+          variant="screenTitle"
+        />
+        <FactLine
+          facts={[
             format.formatWeekday(getWeekday(date)),
             format.formatLabelledLunarDate(toLunarDate(date)),
-          ])}
-        </Text>
+          ]}
+          availableWidth={cardWidth}
+          color="textSecondary"
+        />
       </View>
       {anniversary.isFirstDeathAnniversary && <Note text={strings.firstDeathAnniversaryNote} />}
       {anniversary.usesRegularMonth && <Note text={strings.regularMonthNote} />}

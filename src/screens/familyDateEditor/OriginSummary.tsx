@@ -9,22 +9,25 @@ import { getZodiacProfile } from '../../domain/reminders/familyDate';
 import { dateFormats } from '../../i18n/dates/dateFormats';
 import { listZodiacFacts } from '../../i18n/describeFamilyDate';
 import { almanacStrings } from '../../i18n/strings/almanac';
-import { commonStrings } from '../../i18n/strings/common';
 import { familyDateEditorStrings } from '../../i18n/strings/familyDateEditor';
 import { useToday } from '../../store/useDevice';
 import { RADIUS } from '../../theme/metrics';
+import { FactLine } from '../../ui/FactLine';
 import { Text } from '../../ui/Text';
+import { useCardContentWidth } from '../../ui/useContentWidth';
 import { useLanguage, useStrings } from '../../ui/useLanguage';
 import { useTone } from '../../ui/useTone';
+
+const PADDING = 12;
 
 /** The birth or death in both calendars, with the animal. Renders nothing without a year. */
 export function OriginSummary({ schedule }: { schedule: FamilyDateSchedule }): ReactNode {
   const language = useLanguage();
   const strings = useStrings(familyDateEditorStrings);
   const { formatYearName } = useStrings(almanacStrings);
-  const { joinFacts } = useStrings(commonStrings);
   const format = useStrings(dateFormats);
   const { tintStyle } = useTone('ink');
+  const width = useCardContentWidth() - 2 * PADDING;
   const profile = getZodiacProfile(schedule, useToday());
   const { lunarYear } = schedule;
   if (lunarYear === null) return null;
@@ -35,15 +38,21 @@ export function OriginSummary({ schedule }: { schedule: FamilyDateSchedule }): R
   const gregorianYear = originDate === null ? lunarYear : getDateParts(originDate).year;
   return (
     <View accessible style={[styles.summary, tintStyle]}>
-      <Text isBold>{format.formatLabelledLunarDate(schedule)}</Text>
-      <Text>{profile ? joinFacts(listZodiacFacts(profile, language)) : yearName}</Text>
+      <FactLine facts={[format.formatLabelledLunarDate(schedule)]} availableWidth={width} isBold />
+      <FactLine
+        facts={profile ? listZodiacFacts(profile, language) : [yearName]}
+        availableWidth={width}
+      />
       {originDate !== null && (
-        <Text variant="caption" color="textSecondary">
-          {joinFacts([
+        <FactLine
+          facts={[
             strings.formatGregorianOrigin(format.formatDate(originDate)),
             format.formatMinguoYear(gregorianYear),
-          ])}
-        </Text>
+          ]}
+          availableWidth={width}
+          variant="caption"
+          color="textSecondary"
+        />
       )}
       {gregorianYear > lunarYear && (
         <Text variant="caption" color="textSecondary">
@@ -55,5 +64,5 @@ export function OriginSummary({ schedule }: { schedule: FamilyDateSchedule }): R
 }
 
 const styles = StyleSheet.create({
-  summary: { marginTop: 4, padding: 12, borderRadius: RADIUS.button },
+  summary: { marginTop: 4, padding: PADDING, borderRadius: RADIUS.button },
 });

@@ -1,4 +1,5 @@
 import {
+  convertDateInput,
   parseDateInput,
   parseInteger,
   parseYear,
@@ -57,6 +58,25 @@ export function createForm(familyDate?: FamilyDate, rule?: ReminderRule): Family
     timing: { daysAhead, time },
     isReminderEnabled: rule?.enabled ?? true,
   };
+}
+
+/**
+ * Returns `form` with `kind`. The stored year in `initialForm` applies only to the stored kind,
+ * because a year of birth is not a year of death. A year that the user typed is kept.
+ */
+export function changeFormKind(
+  form: FamilyDateForm,
+  kind: FamilyDateKind,
+  initialForm: FamilyDateForm,
+): FamilyDateForm {
+  const getInitialYear = (formKind: FamilyDateKind): string =>
+    formKind === initialForm.kind ? initialForm.dateInput.year : '';
+  const isYearUnedited = form.dateInput.year === getInitialYear(form.kind);
+  // A worship day has no year, which a Gregorian date needs.
+  const dateInput =
+    kind === 'householdWorship' ? convertDateInput(form.dateInput, 'lunar') : form.dateInput;
+  const year = isYearUnedited ? getInitialYear(kind) : dateInput.year;
+  return { ...form, kind, dateInput: { ...dateInput, year } };
 }
 
 /** Returns the Gregorian date of the birth or death, or null when it is unknown or unsupported. */

@@ -10,6 +10,7 @@ import { getZodiacProfile } from '../../domain/reminders/familyDate';
 import { listSubstitutionNotes, listZodiacFacts } from '../../i18n/describeFamilyDate';
 import { familyDateStrings } from '../../i18n/strings/familyDates';
 import { useStores } from '../../store/appContext';
+import { useToday } from '../../store/useDevice';
 import { useRecordList } from '../../store/useRecordList';
 import { ListCard } from '../../ui/Card';
 import { FamilyRow } from '../../ui/FamilyRow';
@@ -41,8 +42,14 @@ export function FamilyOccasions({ date }: { date: IsoDate }): ReactNode {
 function OccasionCard({ occurrences }: { occurrences: FamilyDateOccurrence[] }): ReactNode {
   const language = useLanguage();
   const strings = useStrings(familyDateStrings);
+  const today = useToday();
   const [isExpanded, setIsExpanded] = useState(false);
   if (occurrences.length === 0) return null;
+
+  function formatPillText(occurrence: FamilyDateOccurrence): string {
+    const occasion = strings.formatOccasion(occurrence);
+    return occurrence.date === today ? strings.formatOccasionToday(occasion) : occasion;
+  }
 
   const visibleOccurrences = isExpanded ? occurrences : occurrences.slice(0, COLLAPSED_ROW_COUNT);
   const hiddenCount = occurrences.length - visibleOccurrences.length;
@@ -52,7 +59,7 @@ function OccasionCard({ occurrences }: { occurrences: FamilyDateOccurrence[] }):
         <FamilyRow
           key={occurrence.familyDate.id}
           familyDate={occurrence.familyDate}
-          pill={{ text: strings.formatOccasion(occurrence), tone: 'accent' }}
+          pill={{ text: formatPillText(occurrence), tone: 'accent' }}
           factLines={[
             listZodiacFacts(getZodiacProfile(occurrence.familyDate, occurrence.date), language),
             listSubstitutionNotes(occurrence, language),

@@ -71,7 +71,7 @@ test('a new date and its errors', async ({ app }) => {
   await app.fill(strings.yearLabels.lunarBirthday, '114');
   await app.press(commonStrings[app.language].save);
   await app.checkScreen('family-editor-errors');
-  await app.press(familyDateStrings[app.language].kinds.householdWorship, 'radio');
+  await app.press(strings.kinds.householdWorship, 'radio');
   await app.press(dateInputStrings[app.language].leapMonth, 'switch');
   await app.checkScreen('family-editor-worship');
 });
