@@ -1,8 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createFamilyDate, createFamilyRecords } from '../../../test/support/familyRecords';
+import {
+  createBirthdays,
+  createFamilyDate,
+  createFamilyRecords,
+} from '../../../test/support/familyRecords';
 import { createStoredItems, press, restartApp, typeText } from '../../../test/support/renderApp';
-import { listStoredRecords, openFamilyDates } from '../../../test/support/renderFamilyApp';
+import {
+  listStoredRecords,
+  openFamilyDates,
+  renderFamilyApp,
+} from '../../../test/support/renderFamilyApp';
+import { dateSearchStrings } from '../../i18n/strings/dateSearch';
 
 async function fillNewForm(values = {}) {
   const services = await openFamilyDates();
@@ -77,6 +86,16 @@ describe('adding a date', () => {
 
     expect(screen.getByText('不提醒')).toBeOnTheScreen();
     expect(notifications.promptCount).toBe(0);
+  });
+
+  test('is refused from any screen when there are 200', async () => {
+    await renderFamilyApp(createBirthdays(200).map((fields) => ({ ...fields, lunarYear: null })));
+    await press('擇日', 'tab');
+    await press(/^不要沖到/);
+
+    await press(dateSearchStrings['zh-TW'].animals.addFamily);
+
+    expect(screen.getByRole('heading', { name: '已經記滿了' })).toBeOnTheScreen();
   });
 
   test('asks before discarding what was typed', async () => {

@@ -13,25 +13,17 @@ import { Screen } from '../../ui/Screen';
 import { ScrollBody } from '../../ui/ScrollBody';
 import { useStrings } from '../../ui/useLanguage';
 
-type EditorScreenProps = StackScreenProps<'FamilyDateEditor'>;
-
-export function FamilyDateEditorScreen(props: EditorScreenProps): ReactNode {
-  // A notification tap can change the parameter while the screen is open.
-  return <EditorLoader key={props.route.params.familyDateId} {...props} />;
-}
-
 /** Reads the stores once, so that a save or a delete does not change the screen as it closes. */
-function EditorLoader({ navigation, route }: EditorScreenProps): ReactNode {
-  const { familyDateId } = route.params;
+export function FamilyDateEditorScreen(props: StackScreenProps<'FamilyDateEditor'>): ReactNode {
+  const { navigation, route } = props;
   const strings = useStrings(familyDateEditorStrings);
   const { title, formatLimitNotice } = useStrings(familyDateStrings);
   const { persistent } = useStores();
   const [familyDates] = useState(() => Object.values(persistent.familyDates.getState().records));
   const [rules] = useState(() => Object.values(persistent.reminderRules.getState().records));
 
-  const familyDate = familyDates.find(({ id }) => id === familyDateId);
-  const isNew = familyDateId === undefined;
-  if (familyDate || (isNew && familyDates.length < MAX_FAMILY_DATE_COUNT)) {
+  const familyDate = familyDates.find(({ id }) => id === route.params.familyDateId);
+  if (familyDate || familyDates.length < MAX_FAMILY_DATE_COUNT) {
     return (
       <FamilyDateEditor
         familyDate={familyDate}
@@ -45,8 +37,8 @@ function EditorLoader({ navigation, route }: EditorScreenProps): ReactNode {
       <ScrollBody>
         <EmptyState
           icon={CalendarX}
-          title={isNew ? strings.limitTitle : strings.missingTitle}
-          message={isNew ? formatLimitNotice(MAX_FAMILY_DATE_COUNT) : strings.missingMessage}
+          title={strings.limitTitle}
+          message={formatLimitNotice(MAX_FAMILY_DATE_COUNT)}
           action={{ label: strings.openList, onPress: () => navigation.popTo('FamilyDates') }}
         />
       </ScrollBody>

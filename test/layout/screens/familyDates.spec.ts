@@ -1,6 +1,7 @@
 import { calendarStrings } from '../../../src/i18n/strings/calendar';
 import { commonStrings } from '../../../src/i18n/strings/common';
 import { dateInputStrings } from '../../../src/i18n/strings/dateInput';
+import { dateSearchStrings } from '../../../src/i18n/strings/dateSearch';
 import { familyDateEditorStrings } from '../../../src/i18n/strings/familyDateEditor';
 import { familyDateStrings } from '../../../src/i18n/strings/familyDates';
 import {
@@ -74,6 +75,16 @@ test('a new date and its errors', async ({ app }) => {
   await app.press(strings.kinds.householdWorship, 'radio');
   await app.press(dateInputStrings[app.language].leapMonth, 'switch');
   await app.checkScreen('family-editor-worship');
+});
+
+test('a new date at the limit', async ({ app }) => {
+  const { animals } = dateSearchStrings[app.language];
+  const familyDates = createBirthdays(200).map((fields) => ({ ...fields, lunarYear: null }));
+  await app.launch({ now: NOW, records: createFamilyRecords(familyDates) });
+  await app.openTab('DateSearch');
+  await app.press(animals.title);
+  await app.press(animals.addFamily);
+  await app.checkScreen('family-editor-limit');
 });
 
 test('a date from an ID card', async ({ app }) => {
