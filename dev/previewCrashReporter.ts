@@ -1,7 +1,13 @@
 import type { FakeCrashReporter } from '../test/fakes/fakeCrashReporter';
 
-/** Applies the page's query `parameters` to the fake. */
+/** With the query parameter `crash=<route name>`, opening that screen shows the recovery screen. */
 export function configurePreviewCrashReporter(
   fake: FakeCrashReporter,
   parameters: URLSearchParams,
-): void {}
+): void {
+  const { setScreenName } = fake;
+  fake.setScreenName = (screenName) => {
+    setScreenName(screenName);
+    if (screenName === parameters.get('crash')) throw new Error(`Simulated crash in ${screenName}`);
+  };
+}

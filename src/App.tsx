@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { RootNavigator } from './navigation/RootNavigator';
+import { RecoveryScreen } from './screens/recovery/RecoveryScreen';
 import type { Services } from './services/services';
 import { AppContext, useServices, useStores } from './store/appContext';
 import { startDeviceUpdates } from './store/deviceStore';
@@ -11,26 +12,44 @@ import { usePersistentStores } from './store/usePersistentStores';
 import { startNotificationSync } from './sync/notificationSync';
 import { startWidgetSync } from './sync/widgetSync';
 import { AppearanceProvider } from './ui/AppearanceProvider';
+import { ErrorBoundary } from './ui/ErrorBoundary';
 
-/** Waits for the stored data, so that the first frame has the user's theme and language. */
-function LoadedApp(): ReactNode {
-  const isLoaded = usePersistentStores((statuses) => statuses.every((status) => status.isLoaded));
+/** Renders the screens, and keeps notifications and widgets in sync with the stores. */
+function AppContent(): ReactNode {
   const services = useServices();
   const stores = useStores();
 
   useEffect(() => {
-    if (!isLoaded) return undefined;
     const stopFunctions = [
       startNotificationSync(stores, services),
       startWidgetSync(stores, services),
     ];
     return () => stopFunctions.forEach((stopSync) => stopSync());
-  }, [isLoaded, services, stores]);
+  }, [services, stores]);
+
+  return <RootNavigator />;
+}
+
+/** Waits for the stored data, so that the first frame has the user's theme and language. */
+function LoadedApp(): ReactNode {
+  const isLoaded = usePersistentStores((statuses) => statuses.every((status) => status.isLoaded));
+  const { crashReporter, display } = useServices();
+
+  useEffect(() => {
+    if (isLoaded) display.hideSplashScreen();
+  }, [display, isLoaded]);
 
   if (!isLoaded) return null;
   return (
     <AppearanceProvider>
-      <RootNavigator />
+      <ErrorBoundary
+        onError={(error) => crashReporter.captureException(error)}
+        renderFallback={(remountChildren) => (
+          <RecoveryScreen presentation="root" onRetry={remountChildren} />
+        )}
+      >
+        <AppContent />
+      </ErrorBoundary>
     </AppearanceProvider>
   );
 }

@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 
 import type { StackParamList } from './routes';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import { TabNavigator } from './TabNavigator';
 import { useNotificationTaps } from './useNotificationTaps';
 import { AboutScreen } from '../screens/about/AboutScreen';
@@ -37,7 +38,7 @@ import { useTheme } from '../ui/useTheme';
 const Stack = createNativeStackNavigator<StackParamList>();
 
 export function RootNavigator(): ReactNode {
-  const { sheets } = useServices();
+  const { crashReporter, sheets } = useServices();
   const navigationRef = useNavigationContainerRef<StackParamList>();
   useNotificationTaps(navigationRef);
   const { colors, colorScheme } = useTheme();
@@ -50,9 +51,26 @@ export function RootNavigator(): ReactNode {
     [colors, colorScheme],
   );
 
+  function reportScreenName(): void {
+    const route = navigationRef.getCurrentRoute();
+    if (route) crashReporter.setScreenName(route.name);
+  }
+
   return (
-    <NavigationContainer ref={navigationRef} theme={navigationTheme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      onReady={reportScreenName}
+      onStateChange={reportScreenName}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) => (
+          <ScreenErrorBoundary presentation={route.name === 'Tabs' ? 'root' : 'pushed'}>
+            {children}
+          </ScreenErrorBoundary>
+        )}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="DayEvents" component={DayEventsScreen} />
         <Stack.Screen name="EventDetail" component={EventDetailScreen} />
@@ -79,7 +97,11 @@ export function RootNavigator(): ReactNode {
             contentStyle: { backgroundColor: colors.surface },
             ...sheets.screenOptions,
           }}
-          screenLayout={({ children }) => <sheets.Container>{children}</sheets.Container>}
+          screenLayout={({ children }) => (
+            <sheets.Container>
+              <ScreenErrorBoundary presentation="sheet">{children}</ScreenErrorBoundary>
+            </sheets.Container>
+          )}
         >
           <Stack.Screen name="Term" component={TermScreen} />
         </Stack.Group>

@@ -1,4 +1,5 @@
 import { getLocales } from 'expo-localization';
+import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance, Dimensions } from 'react-native';
 
@@ -16,7 +17,12 @@ export interface Display {
   addChangeListener(listener: () => void): () => void;
   /** Themes what the system draws: the keyboard, alerts, sheets and the root view. */
   setNativeTheme(theme: ColorScheme | 'system', backgroundColor: string): void;
+  /** The splash screen stays visible until this is called. */
+  hideSplashScreen(): void;
 }
+
+// At module scope, because a call from a component can come after the splash screen has hidden.
+void preventAutoHideAsync();
 
 export const nativeDisplay: Display = {
   getPreferences: () => ({
@@ -35,4 +41,5 @@ export const nativeDisplay: Display = {
     Appearance.setColorScheme(theme === 'system' ? 'auto' : theme);
     void setBackgroundColorAsync(backgroundColor);
   },
+  hideSplashScreen,
 };

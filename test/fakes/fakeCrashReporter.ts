@@ -1,7 +1,20 @@
 import type { CrashReporter } from '../../src/services/crashReporter';
 
-export type FakeCrashReporter = CrashReporter;
+export interface FakeCrashReporter extends CrashReporter {
+  reports: { error: unknown; screenName: string | null }[];
+  screenName: string | null;
+}
 
 export function createFakeCrashReporter(): FakeCrashReporter {
-  return {};
+  const crashReporter: FakeCrashReporter = {
+    reports: [],
+    screenName: null,
+    captureException(error, screenName) {
+      crashReporter.reports.push({ error, screenName: screenName ?? crashReporter.screenName });
+    },
+    setScreenName(screenName) {
+      crashReporter.screenName = screenName;
+    },
+  };
+  return crashReporter;
 }

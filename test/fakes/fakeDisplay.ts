@@ -3,6 +3,7 @@ import type { Display, DisplayPreferences } from '../../src/services/display';
 
 export interface FakeDisplay extends Display {
   nativeTheme: Parameters<Display['setNativeTheme']>[0];
+  isSplashScreenVisible: boolean;
   updatePreferences(changes: Partial<DisplayPreferences>): void;
 }
 
@@ -16,10 +17,14 @@ export function createFakeDisplay(overrides: Partial<DisplayPreferences> = {}): 
   };
   const display: FakeDisplay = {
     nativeTheme: 'system',
+    isSplashScreenVisible: true,
     getPreferences: () => ({ ...preferences }),
     addChangeListener: addListener,
     setNativeTheme(theme) {
       display.nativeTheme = theme;
+    },
+    hideSplashScreen() {
+      display.isSplashScreenVisible = false;
     },
     updatePreferences(changes) {
       Object.assign(preferences, changes);

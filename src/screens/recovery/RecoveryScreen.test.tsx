@@ -1,0 +1,133 @@
+import { screen } from '@testing-library/react-native';
+
+import { press, renderApp } from '../../../test/support/renderApp';
+import * as Headline from '../../ui/Headline';
+import * as MonthView from '../calendar/MonthView';
+import * as TermTitle from '../term/TermTitle';
+
+const TITLE = '這一頁出了問題';
+const RETRY = '重新打開';
+const ERROR = new Error('Simulated failure');
+
+/** Makes the function `name` of `target` throw until the returned spy is restored. */
+function injectFailure(target, name) {
+  return jest.spyOn(target, name).mockImplementation(() => {
+    throw ERROR;
+  });
+}
+
+async function openFailingAboutScreen() {
+  const services = await renderApp();
+  await press('設定', 'tab');
+  const failure = injectFailure(Headline, 'Headline');
+  await press('關於這個 App');
+  return { ...services, failure };
+}
+
+beforeEach(() => {
+  // React logs every error that a boundary catches.
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+test('the crash reporter knows the first screen', async () => {
+  const { crashReporter } = await renderApp();
+
+  expect(crashReporter.screenName).toBe('Today');
+});
+
+test('the crash reporter follows navigation', async () => {
+  const { crashReporter } = await renderApp();
+
+  await press('月曆', 'tab');
+
+  expect(crashReporter.screenName).toBe('Calendar');
+});
+
+describe('an error in a pushed screen', () => {
+  test('is reported once with the screen name', async () => {
+    const { crashReporter } = await openFailingAboutScreen();
+
+    expect(crashReporter.reports).toEqual([{ error: ERROR, screenName: 'About' }]);
+  });
+
+  test('is shown and announced', async () => {
+    const { accessibility } = await openFailingAboutScreen();
+
+    expect(screen.getByRole('heading', { name: TITLE })).toBeOnTheScreen();
+    expect(accessibility.announcements).toContain(TITLE);
+  });
+
+  test('leaves the way back', async () => {
+    await openFailingAboutScreen();
+
+    await press('返回');
+
+    expect(screen.getByRole('heading', { name: '設定' })).toBeOnTheScreen();
+  });
+
+  test('ends with a successful retry', async () => {
+    const { failure } = await openFailingAboutScreen();
+    failure.mockRestore();
+
+    await press(RETRY);
+
+    expect(screen.getByRole('heading', { name: '關於' })).toBeOnTheScreen();
+  });
+
+  test('is shown again after a failed retry', async () => {
+    await openFailingAboutScreen();
+
+    await press(RETRY);
+
+    expect(screen.getByRole('heading', { name: TITLE })).toBeOnTheScreen();
+  });
+});
+
+test('a sheet that failed can be closed', async () => {
+  await renderApp({ now: '2027-02-08T10:00+08:00' });
+  injectFailure(TermTitle, 'TermTitle');
+  await press(/^忌，動土/);
+  expect(screen.getByRole('heading', { name: TITLE })).toBeOnTheScreen();
+
+  await press('關閉');
+
+  expect(screen.queryByText(TITLE)).not.toBeOnTheScreen();
+});
+
+test('a tab that failed recovers with a retry', async () => {
+  await renderApp();
+  const failure = injectFailure(MonthView, 'MonthView');
+  await press('月曆', 'tab');
+  failure.mockRestore();
+
+  await press(RETRY);
+
+  expect(screen.getByRole('tab', { name: '月曆' })).toBeOnTheScreen();
+  expect(screen.queryByText(TITLE)).not.toBeOnTheScreen();
+});
+
+describe('an error outside every screen', () => {
+  async function failNavigator() {
+    const services = await renderApp();
+    const failure = injectFailure(services.crashReporter, 'setScreenName');
+    await press('月曆', 'tab');
+    failure.mockRestore();
+    return services;
+  }
+
+  test('is reported', async () => {
+    const { crashReporter } = await failNavigator();
+
+    expect(crashReporter.reports).toEqual([{ error: ERROR, screenName: 'Today' }]);
+  });
+
+  test('ends with a retry, which opens Today', async () => {
+    await failNavigator();
+
+    await press(RETRY);
+
+    expect(screen.getByRole('tab', { name: '今日' })).toBeSelected();
+  });
+});
