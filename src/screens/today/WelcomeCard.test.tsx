@@ -1,0 +1,117 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakeServices } from '../../../test/fakes/fakeServices';
+import {
+  createStoredItems,
+  launchApp,
+  press,
+  renderApp,
+  restartApp,
+} from '../../../test/support/renderApp';
+
+const TITLE = '歡迎，需要這些嗎？';
+const LARGER_TEXT = '字大一點';
+const REMINDER = '提醒我初一十五';
+const STORED_RULE = {
+  id: 'rule',
+  type: 'first15',
+  targetId: null,
+  daysAhead: 2,
+  time: '19:00',
+  enabled: true,
+};
+
+function readRecords({ storage }, storageKey) {
+  return JSON.parse(storage.items[storageKey]).records;
+}
+
+function renderAppWithRule(rule) {
+  return renderApp({ storedItems: createStoredItems({ reminderRules: { rule } }) });
+}
+
+test('a first launch shows the card and requests no permission', async () => {
+  const { notifications } = await renderApp();
+
+  expect(screen.getByRole('heading', { name: TITLE })).toBeOnTheScreen();
+  expect(notifications.promptCount).toBe(0);
+});
+
+test('a dismissed card stays hidden after a restart', async () => {
+  const services = await renderApp();
+
+  await press('收起歡迎卡片');
+  await restartApp(services);
+
+  expect(screen.queryByText(TITLE)).not.toBeOnTheScreen();
+});
+
+test('one tap sets size L and confirms it', async () => {
+  const services = await renderApp();
+
+  await press(LARGER_TEXT, 'switch');
+
+  expect(readRecords(services, 'settings')).toEqual({ textSize: 'L' });
+  expect(screen.getByText('字放大了。')).toBeOnTheScreen();
+});
+
+test('a second tap restores size M', async () => {
+  const services = await renderApp();
+
+  await press(LARGER_TEXT, 'switch');
+  await press(LARGER_TEXT, 'switch');
+
+  expect(readRecords(services, 'settings')).toEqual({ textSize: 'M' });
+});
+
+test('one tap saves the reminder and confirms its time', async () => {
+  const services = await renderApp();
+
+  await press(REMINDER, 'switch');
+
+  expect(Object.values(readRecords(services, 'reminderRules'))).toMatchObject([
+    { type: 'first15', targetId: null, daysAhead: 1, time: '08:00', enabled: true },
+  ]);
+  expect(screen.getByText('提醒設在前 1 天，早上8:00。')).toBeOnTheScreen();
+});
+
+test('turning the reminder on requests the permission', async () => {
+  const { notifications } = await renderApp();
+
+  await press(REMINDER, 'switch');
+
+  expect(notifications.promptCount).toBe(1);
+});
+
+test('a refused permission is explained', async () => {
+  const services = createFakeServices({ now: '2027-01-23T10:00+08:00' });
+  services.notifications.promptAnswer = 'denied';
+  await launchApp(services);
+
+  await press(REMINDER, 'switch');
+
+  expect(await screen.findByText('手機沒有開通知')).toBeOnTheScreen();
+});
+
+test('an existing reminder shows as on', async () => {
+  await renderAppWithRule(STORED_RULE);
+
+  expect(screen.getByRole('switch', { name: REMINDER })).toBeChecked();
+});
+
+test('turning the reminder off keeps its rule, disabled', async () => {
+  const services = await renderAppWithRule(STORED_RULE);
+
+  await press(REMINDER, 'switch');
+
+  expect(readRecords(services, 'reminderRules')).toEqual({
+    rule: { ...STORED_RULE, enabled: false },
+  });
+});
+
+test('a disabled rule is enabled instead of duplicated', async () => {
+  const services = await renderAppWithRule({ ...STORED_RULE, enabled: false });
+
+  await press(REMINDER, 'switch');
+
+  expect(readRecords(services, 'reminderRules')).toEqual({ rule: STORED_RULE });
+});
