@@ -8,7 +8,7 @@ test('a start after the end shows the error and no results', async () => {
   await press('Date Search', 'tab');
   await enterSearchRange('2027-06-01', '2027-03-01', 'en');
 
-  await press('Find good dates');
+  await press('Search');
 
   expect(screen.getByRole('heading', { name: 'Start must be before end' })).toBeOnTheScreen();
   expect(listResultLabels()).toEqual([]);

@@ -8,7 +8,7 @@ import { dateSearchStrings } from '../../src/i18n/strings/dateSearch';
 export function listResultLabels() {
   return screen
     .queryAllByRole('button', { name: /，吉時 |, Good hours / })
-    .map((row) => row.props['aria-label'] ?? row.props.accessibilityLabel);
+    .map((row) => row.props.accessibilityLabel);
 }
 
 /** Types both dates into the range picker, starting from and returning to the search form. */

@@ -22,10 +22,6 @@ function formatZhActivity({ id, label, gloss }: ActivityTexts): { name: string; 
   return { name, term: name === label ? gloss : label };
 }
 
-function formatEnDayCount(dayCount: number): string {
-  return dayCount === 1 ? '1 day' : `${dayCount} days`;
-}
-
 export const dateSearchStrings = defineTranslations(
   {
     title: '挑好日子',
@@ -39,14 +35,12 @@ export const dateSearchStrings = defineTranslations(
       formatActivity: formatZhActivity,
       searchLabel: '搜尋要做的事',
       searchPlaceholder: '例如：交車',
-      commonSection: '常用',
       noMatchTitle: '找不到這件事',
       noMatchMessage: '換個說法試試看，例如「搬家」或「買房」。',
       showAll: '看全部',
     },
     range: {
       title: '期間',
-      presetLabel: '要找多久',
       presets: { 1: '一個月', 3: '三個月', 6: '半年', 12: '一年' },
       endpointLabel: '要改哪一天',
       endpoints: { startDate: '從這天', endDate: '到這天' },
@@ -70,7 +64,7 @@ export const dateSearchStrings = defineTranslations(
       title: '不要沖到',
       none: '沒有指定',
       prompt: '點要避開的生肖，可以選好幾個',
-      weddingHint: '結婚建議避開新郎、新娘和雙方父母的生肖。',
+      weddingHint: '建議避開新人和雙方父母的生肖。',
       familySection: '或是直接選家人',
       noFamilyMessage: '記下家人的生日和出生年，以後點名字就好，不用記生肖。',
       addFamily: '記下家人的生日',
@@ -81,7 +75,7 @@ export const dateSearchStrings = defineTranslations(
       weekendOnly: '只找週六、週日',
       unflaggedOnly: '避開有忌諱的日子',
     },
-    flags: { 'ghost-month': '農曆七月', 'san-niang-sha': '三娘煞' },
+    ghostMonth: { label: '農曆七月', gloss: '鬼月' },
     results: {
       edit: '改條件',
       share: '分享',
@@ -89,14 +83,16 @@ export const dateSearchStrings = defineTranslations(
       formatCount: (dayCount: number) => `找到 ${dayCount} 天`,
       formatExclusion: (animals: string) => `不沖${animals}`,
       formatOfficer: (officer: string) => officer,
+      abbreviateMonth: (monthName: string) => monthName,
+      caution: '留意',
       weekend: '週末',
       hours: '吉時',
-      formatFlags: (flags: string) => `留意：${flags}`,
+      formatFlag: (label: string, gloss: string) => `${label}（${gloss}）`,
       disclaimer: '僅供參考，請以家中與在地的做法為準。',
     },
     noResults: {
       title: '這段期間沒有合適的日子',
-      formatNextMatch: (date: string) => `再往後，最近的好日子是 ${date}。`,
+      formatNextMatch: (date: string) => `再往後，最近的好日子是\n${date}`,
       widenRange: '把期間延長到那天',
       moveRange: '改從那天開始找',
       noLaterMatch: '往後也沒有符合的日子，少避幾個生肖再試試看。',
@@ -105,7 +101,7 @@ export const dateSearchStrings = defineTranslations(
   },
   {
     title: 'Pick a date',
-    search: 'Find good dates',
+    search: 'Search',
     done: 'Done',
     formatTermAction: () => 'Find a good date for this',
     activity: {
@@ -115,14 +111,12 @@ export const dateSearchStrings = defineTranslations(
       formatActivity: ({ label, chineseLabel }) => ({ name: label, term: chineseLabel }),
       searchLabel: 'Search activities',
       searchPlaceholder: 'Try “car”',
-      commonSection: 'Common',
       noMatchTitle: 'No such activity',
       noMatchMessage: 'Try another word, such as “moving” or “property”.',
       showAll: 'Show all',
     },
     range: {
       title: 'Dates',
-      presetLabel: 'Length',
       presets: { 1: '1 month', 3: '3 months', 6: '6 months', 12: '1 year' },
       endpointLabel: 'Date to change',
       endpoints: { startDate: 'From', endDate: 'To' },
@@ -145,8 +139,8 @@ export const dateSearchStrings = defineTranslations(
     animals: {
       title: 'Avoid clashes',
       none: 'None chosen',
-      prompt: 'Tap each animal to protect',
-      weddingHint: 'For a wedding, choose the animals of the couple and of their parents.',
+      prompt: 'Tap one or more animals',
+      weddingHint: 'Choose the animals of the couple and their parents.',
       familySection: 'Or pick family',
       noFamilyMessage:
         'Save a family birthday with its year, and you can pick the person instead of the animal.',
@@ -158,17 +152,19 @@ export const dateSearchStrings = defineTranslations(
       weekendOnly: 'Weekends only',
       unflaggedOnly: 'Skip flagged days',
     },
-    flags: { 'ghost-month': 'Ghost Month', 'san-niang-sha': 'San Niang day' },
+    ghostMonth: { label: 'Ghost Month', gloss: '7th lunar month' },
     results: {
       edit: 'Change',
       share: 'Share',
-      formatHeading: (activity) => `Good dates: ${activity}`,
-      formatCount: (dayCount) => `${formatEnDayCount(dayCount)} found`,
+      formatHeading: (activity) => `Good for: ${activity}`,
+      formatCount: (dayCount) => (dayCount === 1 ? '1 date' : `${dayCount} dates`),
       formatExclusion: (animals) => `No clash with ${animals}`,
       formatOfficer: (officer) => `${officer} day`,
+      abbreviateMonth: (monthName) => monthName.slice(0, 3),
+      caution: 'Caution',
       weekend: 'Weekend',
       hours: 'Good hours',
-      formatFlags: (flags) => `Note: ${flags}`,
+      formatFlag: (label, gloss) => `${label} (${gloss})`,
       disclaimer: 'For reference only. Family and local practice take precedence.',
     },
     noResults: {

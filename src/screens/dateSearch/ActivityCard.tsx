@@ -6,6 +6,7 @@ import type { ActivityId } from '../../domain/almanac/activityIds';
 import { dateSearchStrings } from '../../i18n/strings/dateSearch';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
+import { useCardContentWidth } from '../../ui/useContentWidth';
 import { useLanguage, useStrings } from '../../ui/useLanguage';
 
 interface ActivityCardProps {
@@ -18,6 +19,7 @@ interface ActivityCardProps {
 export function ActivityCard({ activityId, onChange, onShowAll }: ActivityCardProps): ReactNode {
   const language = useLanguage();
   const strings = useStrings(dateSearchStrings).activity;
+  const cardWidth = useCardContentWidth();
 
   function createChoice(id: ActivityId): Choice {
     const { name, term } = getActivityNames(id, language);
@@ -31,9 +33,10 @@ export function ActivityCard({ activityId, onChange, onShowAll }: ActivityCardPr
         {strings.title}
       </Text>
       {!COMMON_ACTIVITY_IDS.includes(activityId) && (
-        <ChoiceGrid choices={[createChoice(activityId)]} />
+        <ChoiceGrid width={cardWidth} choices={[createChoice(activityId)]} />
       )}
       <ChoiceGrid
+        width={cardWidth}
         choices={[
           ...COMMON_ACTIVITY_IDS.map(createChoice),
           { title: strings.more, detail: strings.moreDetail, role: 'button', onPress: onShowAll },

@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { commonStrings } from '../../i18n/strings/common';
 import { RADIUS } from '../../theme/metrics';
-import { getFittingFontSize, getFontSize } from '../../theme/typography';
+import { getFittingFontSize, getFontSize, type TextVariant } from '../../theme/typography';
 import { Pressable } from '../../ui/Pressable';
 import { Text } from '../../ui/Text';
-import { useCardContentWidth } from '../../ui/useContentWidth';
 import { useLanguage, useStrings } from '../../ui/useLanguage';
 import { useTheme } from '../../ui/useTheme';
 import { useTone } from '../../ui/useTone';
@@ -19,20 +18,30 @@ export interface Choice {
   onPress: () => void;
 }
 
+interface ChoiceGridProps {
+  choices: readonly Choice[];
+  width: number;
+  /** The titles' variant in Chinese. English titles are longer, and always use `caption`. */
+  chineseVariant?: TextVariant;
+}
+
 const GAP = 8;
 const CELL_PADDING = 4;
 const COLUMN_COUNTS = [4, 3, 2];
 
-/** Equal cells that fill a Card, in as many columns as their longest word allows. */
-export function ChoiceGrid({ choices }: { choices: readonly Choice[] }): ReactNode {
+/** Full rows of equal cells, in as many columns as their longest word allows. */
+export function ChoiceGrid({
+  choices,
+  width,
+  chineseVariant = 'body',
+}: ChoiceGridProps): ReactNode {
   const { joinPhrases } = useStrings(commonStrings);
   const { colors, borderWidth, textScale } = useTheme();
   const { tintStyle } = useTone('ink');
-  const titleVariant = useLanguage() === 'en' ? 'caption' : 'body';
-  const gridWidth = useCardContentWidth();
+  const titleVariant = useLanguage() === 'en' ? 'caption' : chineseVariant;
 
   function getCellWidth(columnCount: number): number {
-    return Math.floor((gridWidth - GAP * (columnCount - 1)) / columnCount);
+    return Math.floor((width - GAP * (columnCount - 1)) / columnCount);
   }
 
   function doTitlesFit(columnCount: number): boolean {
@@ -41,8 +50,8 @@ export function ChoiceGrid({ choices }: { choices: readonly Choice[] }): ReactNo
     return choices.every(({ title }) => getFittingFontSize(title, textWidth) >= fontSize);
   }
 
-  const width = getCellWidth(
-    COLUMN_COUNTS.find((count) => count <= choices.length && doTitlesFit(count)) ?? 1,
+  const cellWidth = getCellWidth(
+    COLUMN_COUNTS.find((count) => choices.length % count === 0 && doTitlesFit(count)) ?? 1,
   );
   const outlinedStyle = { borderColor: colors.border, borderWidth };
   return (
@@ -58,7 +67,7 @@ export function ChoiceGrid({ choices }: { choices: readonly Choice[] }): ReactNo
             styles.cell,
             role === 'button' ? outlinedStyle : tintStyle,
             isChecked && { backgroundColor: colors.accent, borderColor: colors.accent },
-            { width },
+            { width: cellWidth },
           ]}
         >
           <Text variant={titleVariant} color={isChecked ? 'onAccent' : 'text'} isBold isCentered>

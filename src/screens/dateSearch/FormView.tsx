@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { ActivityCard } from './ActivityCard';
 import { PickerRow } from './PickerRow';
 import type { SearchViewProps } from './searchForm';
-import { formatFlags, formatRange } from './searchTexts';
+import { formatRange, getFlagText } from './searchTexts';
 import { useAppendFamilyNames } from './useFamilyMembers';
 import { listApplicableFlags } from '../../domain/almanac/searchFlags';
 import { findRangeError } from '../../domain/almanac/searchRange';
@@ -35,6 +35,7 @@ export function FormView({ form, formAddress, onChange }: SearchViewProps): Reac
 
   const rangeError = findRangeError(range);
   const animalNames = excludedAnimals.map((animal) => appendFamilyNames(animals[animal], animal));
+  const flagNames = listApplicableFlags(activityId).map((id) => getFlagText(id, language).label);
   const hasAnimals = excludedAnimals.length > 0;
 
   return (
@@ -78,7 +79,7 @@ export function FormView({ form, formAddress, onChange }: SearchViewProps): Reac
           />
           <SwitchRow
             title={strings.filters.unflaggedOnly}
-            hint={formatFlags(listApplicableFlags(activityId), language)}
+            hint={joinItems(flagNames)}
             value={form.isUnflaggedOnly}
             onChange={(isUnflaggedOnly) => onChange({ isUnflaggedOnly })}
           />

@@ -11,36 +11,47 @@ import { useServices } from '../../store/appContext';
 import { useToday } from '../../store/useDevice';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { useLanguage, useStrings } from '../../ui/useLanguage';
+import { useTheme } from '../../ui/useTheme';
 
 interface ResultsSummaryProps {
   form: SearchForm;
   results: readonly SearchResult[];
 }
 
+/** These limits leave room for the first result on a small phone. */
+const MAX_COUNT_FONT_SIZE = 32;
+const MAX_DETAIL_FONT_SIZE = 22;
+
 export function ResultsSummary({ form, results }: ResultsSummaryProps): ReactNode {
   const language = useLanguage();
   const strings = useStrings(dateSearchStrings).results;
   const { sharing } = useServices();
   const today = useToday();
+  const { isLargeText } = useTheme();
+
+  function shareResults(): void {
+    sharing.shareText(composeShareText({ form, results, today, language }));
+  }
+
   return (
     <Card tone="primary" style={styles.card}>
-      <Text variant="label" color="secondary" role="heading">
+      <Text variant="label" color="secondary" role="heading" maxFontSize={MAX_DETAIL_FONT_SIZE}>
         {formatResultsHeading(form.activityId, language)}
       </Text>
       <View style={styles.countRow}>
-        <Text variant={language === 'en' ? 'sectionTitle' : 'screenTitle'} color="onPrimary">
+        <Text variant="screenTitle" color="onPrimary" maxFontSize={MAX_COUNT_FONT_SIZE}>
           {strings.formatCount(results.length)}
         </Text>
-        <Button
-          variant="gold"
-          label={strings.share}
-          icon={Share2}
-          onPress={() => sharing.shareText(composeShareText({ form, results, today, language }))}
-        />
+        {isLargeText ? (
+          <IconButton label={strings.share} icon={Share2} onPress={shareResults} />
+        ) : (
+          <Button variant="gold" label={strings.share} icon={Share2} onPress={shareResults} />
+        )}
       </View>
-      <Text variant="caption" color="onPrimary">
+      <Text variant="caption" color="onPrimary" maxFontSize={MAX_DETAIL_FONT_SIZE}>
         {formatConditions(form, today, language)}
       </Text>
     </Card>
@@ -51,7 +62,6 @@ const styles = StyleSheet.create({
   card: { gap: 4 },
   countRow: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: 4,

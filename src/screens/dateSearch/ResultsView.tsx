@@ -1,20 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
 
 import { NoResults } from './NoResults';
 import { ResultRow } from './ResultRow';
+import { ResultsHeader } from './ResultsHeader';
 import { ResultsSummary } from './ResultsSummary';
-import type { SearchViewProps } from './searchForm';
+import { toSearchQuery, type SearchViewProps } from './searchForm';
 import { searchDates, type SearchResult } from '../../domain/almanac/dateSearch';
 import { findRangeError } from '../../domain/almanac/searchRange';
 import type { DateFormat } from '../../i18n/dates/dateFormat';
 import { dateFormats } from '../../i18n/dates/dateFormats';
 import { dateSearchStrings } from '../../i18n/strings/dateSearch';
-import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { TabHeader } from '../../ui/Header';
 import { ListBody, type ListSection } from '../../ui/ListBody';
 import { Screen } from '../../ui/Screen';
 import { useAnnouncement } from '../../ui/useAnnouncement';
@@ -32,12 +30,12 @@ function groupByMonth(results: SearchResult[], format: DateFormat): ListSection<
 
 /** Replaces the form, so that the first result is on the first screen of a small phone. */
 export function ResultsView({ form, formAddress, onChange }: SearchViewProps): ReactNode {
-  const { range, ...criteria } = form;
+  const { range } = form;
   const navigation = useNavigation();
   const strings = useStrings(dateSearchStrings);
   const format = useStrings(dateFormats);
 
-  const query = { ...criteria, ...range };
+  const query = toSearchQuery(form);
   const rangeError = findRangeError(range);
   const errorTexts = rangeError && strings.range.errors[rangeError];
   const results = rangeError ? [] : searchDates(query);
@@ -48,18 +46,7 @@ export function ResultsView({ form, formAddress, onChange }: SearchViewProps): R
   useAnnouncement(errorTexts?.title ?? outcome);
 
   return (
-    <Screen
-      header={
-        <TabHeader title={strings.title}>
-          <Button
-            variant="pill"
-            label={strings.results.edit}
-            icon={SlidersHorizontal}
-            onPress={() => onChange({ isSubmitted: false })}
-          />
-        </TabHeader>
-      }
-    >
+    <Screen header={<ResultsHeader onEdit={() => onChange({ isSubmitted: false })} />}>
       <ListBody
         scrollResetKey={JSON.stringify(query)}
         header={hasResults && <ResultsSummary form={form} results={results} />}
@@ -79,7 +66,7 @@ export function ResultsView({ form, formAddress, onChange }: SearchViewProps): R
               }}
             />
           ) : (
-            <NoResults query={query} onChange={onChange} />
+            <NoResults form={form} onChange={onChange} />
           )
         }
       />

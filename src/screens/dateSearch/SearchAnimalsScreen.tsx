@@ -18,6 +18,7 @@ import { Note } from '../../ui/Note';
 import { Screen } from '../../ui/Screen';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
+import { useCardContentWidth } from '../../ui/useContentWidth';
 import { useStrings } from '../../ui/useLanguage';
 
 /** Picking a family member excludes that member's animal. */
@@ -29,6 +30,7 @@ export function SearchAnimalsScreen(props: StackScreenProps<'SearchAnimals'>): R
   const members = useFamilyMembers();
   const updateForm = useFormUpdate(route.params.formAddress);
   const [excludedAnimals, setExcludedAnimals] = useState(route.params.excludedAnimals);
+  const cardWidth = useCardContentWidth();
 
   function toggleAnimal(toggledAnimal: Animal): void {
     const newAnimals = ANIMALS.filter((animal) =>
@@ -54,6 +56,8 @@ export function SearchAnimalsScreen(props: StackScreenProps<'SearchAnimals'>): R
             <Card style={styles.card}>
               <Text isBold>{strings.prompt}</Text>
               <ChoiceGrid
+                width={cardWidth}
+                chineseVariant="screenTitle"
                 choices={ANIMALS.map((animal) => ({
                   title: animalNames[animal],
                   role: 'checkbox',

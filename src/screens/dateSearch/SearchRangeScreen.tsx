@@ -4,12 +4,9 @@ import { useState, type ReactNode } from 'react';
 import { DateEntryView } from './DateEntryView';
 import { EndpointSelector } from './EndpointSelector';
 import { RangeCalendar } from './RangeCalendar';
+import { RangePresets } from './RangePresets';
 import { useFormUpdate } from './searchForm';
-import {
-  createPresetRange,
-  findRangeError,
-  type SearchRange,
-} from '../../domain/almanac/searchRange';
+import { findRangeError, type SearchRange } from '../../domain/almanac/searchRange';
 import type { IsoDate } from '../../domain/calendar/isoDate';
 import { dateSearchStrings } from '../../i18n/strings/dateSearch';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -18,7 +15,6 @@ import { FieldError } from '../../ui/FieldError';
 import { StackHeader } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { ScrollBody } from '../../ui/ScrollBody';
-import { SegmentedControl } from '../../ui/SegmentedControl';
 import { useStrings } from '../../ui/useLanguage';
 
 /** Accepts an invalid range, because the two dates change one at a time. */
@@ -60,26 +56,19 @@ export function SearchRangeScreen(props: StackScreenProps<'SearchRange'>): React
   }
 
   const error = findRangeError(range);
-  const presets: Record<string, string> = strings.presets;
-  const getPresetRange = (monthCount: string): SearchRange =>
-    createPresetRange(range.startDate, Number(monthCount));
-  const activePreset = Object.keys(presets).find(
-    (monthCount) => getPresetRange(monthCount).endDate === range.endDate,
-  );
   return (
     <Screen
       header={<StackHeader title={strings.title} />}
-      footer={<Button label={done} onPress={() => navigation.goBack()} />}
+      footer={
+        <>
+          {error && <FieldError message={strings.errors[error].title} />}
+          <Button label={done} onPress={() => navigation.goBack()} />
+        </>
+      }
     >
       <ScrollBody>
-        <SegmentedControl
-          label={strings.presetLabel}
-          options={presets}
-          value={activePreset ?? 'custom'}
-          onChange={(monthCount) => changeRange(getPresetRange(monthCount))}
-        />
+        <RangePresets range={range} onChange={changeRange} />
         <EndpointSelector range={range} endpoint={endpoint} onChange={selectEndpoint} />
-        {error && <FieldError message={strings.errors[error].title} />}
         <RangeCalendar
           range={range}
           displayedDate={displayedDate}

@@ -33,7 +33,7 @@ export function composeShareText({ form, results, today, language }: ShareInput)
       formatFullDate(gregorianDate, language),
       joinFacts([lunarDate, texts.officer, texts.clash, texts.direction]),
       `${strings.hours} ${joinItems(texts.hours)}`,
-      ...(texts.flags === null ? [] : [texts.flags]),
+      ...texts.flags.map((flag) => `${strings.caution} ${flag}`),
     ];
   });
   const paragraphs = [

@@ -1,6 +1,6 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 
-import type { SearchCriteria } from '../../domain/almanac/dateSearch';
+import type { SearchCriteria, SearchQuery } from '../../domain/almanac/dateSearch';
 import { createPresetRange, type SearchRange } from '../../domain/almanac/searchRange';
 import type { IsoDate } from '../../domain/calendar/isoDate';
 import { clampToSupportedRange } from '../../domain/calendar/supportedRange';
@@ -25,6 +25,10 @@ export function createSearchForm(params: DateSearchParams, today: IsoDate): Sear
     isWeekendOnly: params.isWeekendOnly ?? false,
     isUnflaggedOnly: params.isUnflaggedOnly ?? false,
   };
+}
+
+export function toSearchQuery({ range, ...criteria }: SearchForm): SearchQuery {
+  return { ...criteria, ...range };
 }
 
 /**

@@ -19,20 +19,18 @@ interface ResultTexts {
   direction: string;
   /** The clock times of the auspicious double-hours from 05:00 to 17:00. */
   hours: string[];
-  /** Null for a day without flags. */
-  flags: string | null;
+  flags: string[];
 }
 
 const FIRST_DAYTIME_BRANCH_INDEX = BRANCHES.indexOf('卯');
 const LAST_DAYTIME_BRANCH_INDEX = BRANCHES.indexOf('申');
 
-export function formatFlags(flagIds: readonly SearchFlagId[], language: Language): string {
-  const names = flagIds.map((id) =>
-    id === 'ghost-month' || id === 'san-niang-sha'
-      ? dateSearchStrings[language].flags[id]
-      : getTermText(id, language).label,
-  );
-  return commonStrings[language].joinItems(names);
+export function getFlagText(
+  flagId: SearchFlagId,
+  language: Language,
+): { label: string; gloss: string } {
+  if (flagId === 'ghost-month') return dateSearchStrings[language].ghostMonth;
+  return getTermText(flagId, language);
 }
 
 export function formatFullDate(date: IsoDate, language: Language): string {
@@ -73,7 +71,6 @@ export function describeResult(
 ): ResultTexts {
   const { results } = dateSearchStrings[language];
   const almanac = almanacStrings[language];
-  const flagIds = getSearchFlags(day, activityId);
   return {
     officer: results.formatOfficer(getTermText(day.dayOfficer, language).label),
     clash: almanac.formatClash(day.clashAnimal),
@@ -83,6 +80,9 @@ export function describeResult(
         branchIndex >= FIRST_DAYTIME_BRANCH_INDEX && branchIndex <= LAST_DAYTIME_BRANCH_INDEX;
       return auspicious && isDaytime ? [dateFormats[language].formatDoubleHour(branchIndex)] : [];
     }),
-    flags: flagIds.length > 0 ? results.formatFlags(formatFlags(flagIds, language)) : null,
+    flags: getSearchFlags(day, activityId).map((flagId) => {
+      const { label, gloss } = getFlagText(flagId, language);
+      return results.formatFlag(label, gloss);
+    }),
   };
 }

@@ -1,6 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, renderApp } from '../../../test/support/renderApp';
+import { press, renderApp, typeText } from '../../../test/support/renderApp';
+
+async function openFromGlossary(label) {
+  await renderApp();
+  await press('拜拜', 'tab');
+  await press(/名詞解釋/);
+  await typeText('搜尋名詞和問題', label);
+  await press(new RegExp(`^${label}，`));
+}
 
 test.each([
   [/^宜，嫁娶/, '今天宜'],
@@ -74,4 +82,32 @@ test('the sheet of a term that is not an activity has no date search', async () 
   await press(/^沖猴/);
 
   expect(screen.queryByRole('button', { name: /^找適合/ })).not.toBeOnTheScreen();
+});
+
+test('the sheet of an activity that is never favourable has no date search', async () => {
+  await openFromGlossary('詞訟');
+
+  expect(screen.queryByRole('button', { name: /^找適合/ })).not.toBeOnTheScreen();
+});
+
+test('the date search opens from a sheet above the glossary', async () => {
+  await openFromGlossary('安葬');
+
+  await press('找適合安葬的日子');
+
+  expect(screen.getByRole('radio', { name: '下葬進塔，安葬' })).toBeChecked();
+});
+
+test('a paper’s sheet shows its drawing', async () => {
+  await openFromGlossary('天公金');
+
+  expect(screen.getByTestId('paper-figure')).toBeOnTheScreen();
+});
+
+test('the sheet of 聖筊 leads to 擲筊', async () => {
+  await openFromGlossary('聖筊');
+
+  await press('什麼是擲筊？');
+
+  expect(screen.getByRole('heading', { name: '擲筊' })).toBeOnTheScreen();
 });

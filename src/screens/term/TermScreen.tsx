@@ -3,10 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { describeTermOnDate } from './describeTermOnDate';
-import { findRelatedConcept } from './relatedConcept';
+import { PaperFigure } from './PaperFigure';
+import { findRelatedTerm } from './relatedTerm';
 import { TermTitle } from './TermTitle';
 import { getTermText } from '../../content/terms';
 import { isSearchableActivity } from '../../domain/almanac/dateSearch';
+import { PAPER_IDS } from '../../domain/worship/papers';
 import { dateSearchStrings } from '../../i18n/strings/dateSearch';
 import { termSheetStrings } from '../../i18n/strings/termSheet';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -31,7 +33,8 @@ export function TermScreen({ navigation, route }: StackScreenProps<'Term'>): Rea
   const { pill, sentence } = date
     ? describeTermOnDate({ termId, date, today, preferences, language })
     : {};
-  const relatedId = findRelatedConcept(termId);
+  const paperId = PAPER_IDS.find((id) => id === termId);
+  const relatedId = findRelatedTerm(termId);
 
   return (
     <Sheet title={<TermTitle termId={termId} />}>
@@ -39,6 +42,7 @@ export function TermScreen({ navigation, route }: StackScreenProps<'Term'>): Rea
         <Text variant="rowTitle">{gloss}</Text>
         {pill && <Pill text={pill.text} tone={pill.tone} />}
       </View>
+      {paperId && <PaperFigure paperId={paperId} />}
       {sentence !== undefined && <Note text={sentence} tone="accent" />}
       <Text>{plainText}</Text>
       {note !== undefined && <Note text={note} />}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { dateSearchStrings } from '../../i18n/strings/dateSearch';
+import { Text } from '../../ui/Text';
+import { useStrings } from '../../ui/useLanguage';
+import { useTheme } from '../../ui/useTheme';
+
+/** Each clock time is its own text, so that a line breaks only between two of them. */
+export function HoursLine({ hours }: { hours: readonly string[] }): ReactNode {
+  const strings = useStrings(dateSearchStrings).results;
+  const { isLargeText } = useTheme();
+  return (
+    <View style={!isLargeText && styles.row}>
+      <Text variant="caption" color="accent" isBold style={styles.name}>
+        {strings.hours}
+      </Text>
+      <View style={[styles.row, styles.times]}>
+        {hours.map((clockTimes) => (
+          <Text key={clockTimes} variant="caption">
+            {clockTimes}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', columnGap: 10 },
+  name: { flexShrink: 0 },
+  times: { flexShrink: 1, flexWrap: 'wrap' },
+});
