@@ -10,26 +10,23 @@ import { getGuide } from '../content/guides';
 import { getTermText } from '../content/terms';
 import type { Language } from '../domain/language';
 import type { Region } from '../domain/worship/papers';
-import { commonStrings } from '../i18n/strings/common';
 
 /** A row of a checklist: a bundled offering, or one that the user added. */
 export interface OfferingItem extends OfferingReference {
   name: string;
   quantity?: string;
   /** The region's papers, on a row that stands for a paper set. */
-  paperNames?: string;
+  paperNames?: string[];
 }
 
-function formatPaperNames(
+function listPaperNames(
   guide: Guide,
   offering: Offering,
   region: Region,
   language: Language,
-): string | undefined {
+): string[] | undefined {
   const paperSet = guide.paperSets.find(({ id }) => id === offering.paperSetId);
-  if (!paperSet) return undefined;
-  const names = paperSet[region].map((paperId) => getTermText(paperId, language).label);
-  return commonStrings[language].joinItems(names);
+  return paperSet?.[region].map((paperId) => getTermText(paperId, language).label);
 }
 
 function listBundledItems(guideId: string, region: Region, language: Language): OfferingItem[] {
@@ -39,7 +36,7 @@ function listBundledItems(guideId: string, region: Region, language: Language): 
     itemId: offering.id,
     name: offering.name[language],
     quantity: offering.quantity[language],
-    paperNames: formatPaperNames(guide, offering, region, language),
+    paperNames: listPaperNames(guide, offering, region, language),
   }));
 }
 

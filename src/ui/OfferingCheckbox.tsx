@@ -1,11 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { Fragment, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Pressable } from './Pressable';
 import { useStrings } from './useLanguage';
 import { useTheme } from './useTheme';
 import { commonStrings } from '../i18n/strings/common';
+import { offeringStrings } from '../i18n/strings/offerings';
 import type { OfferingItem } from '../store/offeringItems';
 
 interface OfferingCheckboxProps extends PropsWithChildren {
@@ -13,17 +14,22 @@ interface OfferingCheckboxProps extends PropsWithChildren {
   isChecked: boolean;
   onToggle: () => void;
   boxSize: number;
+  renderDetail: (text: string) => ReactNode;
   style: StyleProp<ViewStyle>;
 }
 
 export const CHECKBOX_GAP = 12;
 
-/** A row that is one checkbox: the tick box, then `children`, which display `item`. */
+/** A row that is one checkbox: the tick box, the name (`children`), the papers and the quantity. */
 export function OfferingCheckbox(props: OfferingCheckboxProps): ReactNode {
-  const { item, isChecked, onToggle, boxSize, style, children } = props;
+  const { item, isChecked, onToggle, boxSize, renderDetail, style, children } = props;
+  const { name, quantity, paperNames } = item;
   const { colors } = useTheme();
-  const { joinPhrases } = useStrings(commonStrings);
-  const phrases = [item.name, item.quantity, item.paperNames].filter((text) => text !== undefined);
+  const { joinItems, joinPhrases } = useStrings(commonStrings);
+  const { paperSeparator } = useStrings(offeringStrings);
+  const phrases = [name, quantity, paperNames && joinItems(paperNames)].filter(
+    (text) => text !== undefined,
+  );
   return (
     <Pressable
       role="checkbox"
@@ -44,7 +50,22 @@ export function OfferingCheckbox(props: OfferingCheckboxProps): ReactNode {
       >
         {isChecked && <Check color={colors.onAccent} size={boxSize * 0.7} strokeWidth={3} />}
       </View>
-      <View style={styles.texts}>{children}</View>
+      <View style={styles.texts}>
+        <View style={paperNames ? styles.nameAbovePapers : styles.name}>{children}</View>
+        {/* One text for each paper, so that a line never breaks inside a Chinese name. */}
+        {paperNames && (
+          <View style={styles.papers}>
+            {paperNames.map((paperName, index) => (
+              <Fragment key={paperName}>
+                {renderDetail(
+                  index < paperNames.length - 1 ? paperName + paperSeparator : paperName,
+                )}
+              </Fragment>
+            ))}
+          </View>
+        )}
+        {quantity !== undefined && renderDetail(quantity)}
+      </View>
     </Pressable>
   );
 }
@@ -60,4 +81,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 12,
   },
+  name: { maxWidth: '100%' },
+  nameAbovePapers: { width: '100%' },
+  papers: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%' },
 });

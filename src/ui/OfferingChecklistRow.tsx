@@ -13,7 +13,6 @@ const BOX_SIZE = 30;
 const MIN_NAME_FONT_SIZE = 18;
 
 export function OfferingChecklistRow({ item }: { item: OfferingItem }): ReactNode {
-  const { name, quantity, paperNames } = item;
   const { isChecked, toggleCheck } = useOfferingCheck(item);
   const textWidth = useCardContentWidth() - BOX_SIZE - CHECKBOX_GAP;
   return (
@@ -22,22 +21,17 @@ export function OfferingChecklistRow({ item }: { item: OfferingItem }): ReactNod
       isChecked={isChecked}
       onToggle={toggleCheck}
       boxSize={BOX_SIZE}
+      renderDetail={(text) => <Text color="textSecondary">{text}</Text>}
       style={styles.row}
     >
       <Text
         isBold
         color={isChecked ? 'textSecondary' : 'text'}
-        maxFontSize={Math.max(getFittingFontSize(name, textWidth), MIN_NAME_FONT_SIZE)}
+        maxFontSize={Math.max(getFittingFontSize(item.name, textWidth), MIN_NAME_FONT_SIZE)}
         style={isChecked && styles.checkedName}
       >
-        {name}
+        {item.name}
       </Text>
-      {quantity !== undefined && <Text color="textSecondary">{quantity}</Text>}
-      {paperNames !== undefined && (
-        <Text variant="caption" color="textSecondary" style={styles.paperNames}>
-          {paperNames}
-        </Text>
-      )}
     </OfferingCheckbox>
   );
 }
@@ -45,5 +39,4 @@ export function OfferingChecklistRow({ item }: { item: OfferingItem }): ReactNod
 const styles = StyleSheet.create({
   row: { paddingVertical: 14 },
   checkedName: { textDecorationLine: 'line-through' },
-  paperNames: { width: '100%' },
 });

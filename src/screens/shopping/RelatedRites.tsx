@@ -39,7 +39,7 @@ export function RelatedRites({ guideIds }: { guideIds: string[] }): ReactNode {
               onPress={() => navigation.dispatch(StackActions.push('Shopping', { guideId }))}
               style={styles.row}
             >
-              <ShoppingText text={title} availableWidth={textWidth} isDetail />
+              <ShoppingText text={title} availableWidth={textWidth} />
               <Icon source={ChevronRight} color="textSecondary" size={24} />
             </Pressable>
           );

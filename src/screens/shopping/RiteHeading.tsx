@@ -8,6 +8,7 @@ import { ShoppingText } from './ShoppingText';
 import { getGuide } from '../../content/guides';
 import { getWeekday } from '../../domain/calendar/isoDate';
 import { dateFormats } from '../../i18n/dates/dateFormats';
+import { commonStrings } from '../../i18n/strings/common';
 import { shoppingStrings } from '../../i18n/strings/shopping';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
 import { IconButton } from '../../ui/IconButton';
@@ -24,10 +25,11 @@ export function RiteHeading({ guideId, date, isEmpty }: RiteHeadingProps): React
   const navigation = useNavigation();
   const strings = useStrings(shoppingStrings);
   const format = useStrings(dateFormats);
+  const { joinFacts } = useStrings(commonStrings);
   const title = getGuide(guideId).title[useLanguage()];
   const textWidth = useContentWidth() - MIN_TARGET_SIZE - BUTTON_GAP;
   const details = [
-    date && `${format.formatMonthDay(date)} ${format.formatShortWeekday(getWeekday(date))}`,
+    date && joinFacts([format.formatMonthDay(date), format.formatShortWeekday(getWeekday(date))]),
     isEmpty && strings.emptySection,
   ].filter((detail) => typeof detail === 'string');
   return (
@@ -46,7 +48,6 @@ export function RiteHeading({ guideId, date, isEmpty }: RiteHeadingProps): React
             text={detail}
             availableWidth={textWidth}
             color="textSecondary"
-            isDetail
           />
         ))}
       </View>

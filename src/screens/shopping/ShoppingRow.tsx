@@ -14,7 +14,6 @@ const HORIZONTAL_PADDING = 14;
 
 /** A tick changes only colours and line styles, so that no row moves. */
 export function ShoppingRow({ item }: { item: OfferingItem }): ReactNode {
-  const { name, quantity, paperNames } = item;
   const { colors, borderWidth } = useTheme();
   const { isChecked, toggleCheck } = useOfferingCheck(item);
   const textWidth =
@@ -26,6 +25,9 @@ export function ShoppingRow({ item }: { item: OfferingItem }): ReactNode {
       isChecked={isChecked}
       onToggle={toggleCheck}
       boxSize={BOX_SIZE}
+      renderDetail={(text) => (
+        <ShoppingText text={text} availableWidth={textWidth} color={textColor} />
+      )}
       style={[
         styles.row,
         { borderColor: colors.border, borderWidth },
@@ -33,24 +35,12 @@ export function ShoppingRow({ item }: { item: OfferingItem }): ReactNode {
       ]}
     >
       <ShoppingText
-        text={name}
+        text={item.name}
         availableWidth={textWidth}
         color={textColor}
-        isBold
+        isItemName
         style={isChecked && styles.checkedName}
       />
-      {quantity !== undefined && (
-        <ShoppingText text={quantity} availableWidth={textWidth} color={textColor} isDetail />
-      )}
-      {paperNames !== undefined && (
-        <ShoppingText
-          text={paperNames}
-          availableWidth={textWidth}
-          color="textSecondary"
-          isDetail
-          style={styles.paperNames}
-        />
-      )}
     </OfferingCheckbox>
   );
 }
@@ -64,5 +54,4 @@ const styles = StyleSheet.create({
   },
   checkedRow: { borderStyle: 'dashed' },
   checkedName: { textDecorationLine: 'line-through' },
-  paperNames: { width: '100%' },
 });

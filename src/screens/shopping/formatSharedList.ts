@@ -8,8 +8,9 @@ import type { OfferingItem } from '../../store/offeringItems';
 
 function formatItem({ name, quantity, paperNames }: OfferingItem, language: Language): string {
   const { formatSharedQuantity, formatSharedPapers } = shoppingStrings[language];
+  const { joinItems } = commonStrings[language];
   const quantityText = quantity === undefined ? '' : formatSharedQuantity(quantity);
-  const papersText = paperNames === undefined ? '' : formatSharedPapers(paperNames);
+  const papersText = paperNames === undefined ? '' : formatSharedPapers(joinItems(paperNames));
   return `□ ${name}${quantityText}${papersText}`;
 }
 
