@@ -1,0 +1,40 @@
+import { listItemNames, openHouseSpiritGuide, toggleItem } from '../support/offerings';
+import { press, renderApp, restartApp } from '../support/renderApp';
+
+async function reopenGuide(services) {
+  await restartApp(services);
+  await openHouseSpiritGuide();
+}
+
+async function tickTwoAndRestart() {
+  const services = await renderApp({ languageCode: 'en' });
+  await openHouseSpiritGuide();
+  await toggleItem('Fruit');
+  await toggleItem('Rice wine');
+  await reopenGuide(services);
+  return services;
+}
+
+test('ticks survive a force-quit', async () => {
+  await tickTwoAndRestart();
+
+  expect(listItemNames({ checked: true })).toEqual(['Fruit', 'Rice wine']);
+});
+
+test('Reset unticks every item', async () => {
+  await tickTwoAndRestart();
+  await press(/^Shopping mode/);
+
+  await press('Reset ticks');
+
+  expect(listItemNames({ checked: false })).toHaveLength(5);
+});
+
+test('a reset survives a force-quit', async () => {
+  const services = await tickTwoAndRestart();
+  await press('Reset ticks');
+
+  await reopenGuide(services);
+
+  expect(listItemNames({ checked: false })).toHaveLength(5);
+});
