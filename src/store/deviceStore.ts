@@ -11,6 +11,9 @@ export interface DeviceState extends DisplayPreferences {
   taiwanHour: number;
   /** The date in the device's time zone. */
   deviceDate: IsoDate;
+  utcOffsetMinutes: number;
+  /** The start of the current minute, in milliseconds since the epoch. */
+  minuteTimestamp: number;
 }
 
 export type DeviceStore = StoreApi<DeviceState>;
@@ -19,11 +22,14 @@ const MILLISECONDS_PER_MINUTE = 60_000;
 
 function readDeviceState({ clock, display }: Services): DeviceState {
   const now = clock.getNow();
+  const utcOffsetMinutes = clock.getUtcOffsetMinutes(now);
   return {
     ...display.getPreferences(),
     today: getTaiwanDate(now),
     taiwanHour: getTaiwanHour(now),
-    deviceDate: getDateAtUtcOffset(now, clock.getUtcOffsetMinutes(now)),
+    deviceDate: getDateAtUtcOffset(now, utcOffsetMinutes),
+    utcOffsetMinutes,
+    minuteTimestamp: Math.floor(now.getTime() / MILLISECONDS_PER_MINUTE) * MILLISECONDS_PER_MINUTE,
   };
 }
 

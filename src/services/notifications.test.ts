@@ -1,0 +1,120 @@
+import * as ExpoNotifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import { createNativeNotifications } from './notifications';
+
+// The preset's native mocks look like Expo Go, where the library warns on import.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+jest.mock('expo-notifications');
+
+const REQUEST = {
+  id: 'id',
+  fireAt: new Date('2027-01-01T07:30+08:00'),
+  title: '明天十五',
+  body: '記得買水果',
+  data: { date: '2027-01-02' },
+};
+const RESPONSE = { notification: { request: { content: { data: { date: '2027-01-02' } } } } };
+
+beforeEach(() => jest.resetAllMocks());
+
+test('schedules with a calendar trigger on iOS and a date trigger on Android', async () => {
+  await createNativeNotifications().scheduleNotification(REQUEST);
+
+  expect(ExpoNotifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+    identifier: 'id',
+    content: { title: '明天十五', body: '記得買水果', data: { date: '2027-01-02' }, sound: true },
+    trigger: {
+      ios: {
+        type: 'calendar',
+        year: 2026,
+        month: 12,
+        day: 31,
+        hour: 23,
+        minute: 30,
+        second: 0,
+        timezone: 'UTC',
+      },
+      android: { type: 'date', date: new Date('2026-12-31T23:30Z'), channelId: 'reminders' },
+    }[Platform.OS],
+  });
+});
+
+test('shows a notification at once, on the reminder channel on Android', async () => {
+  await createNativeNotifications().showNotification(REQUEST);
+
+  const [{ trigger }] = ExpoNotifications.scheduleNotificationAsync.mock.lastCall;
+  expect(trigger).toEqual({ ios: null, android: { channelId: 'reminders' } }[Platform.OS]);
+});
+
+test('creates a high-importance channel on Android only', async () => {
+  await createNativeNotifications().setChannelName('提醒');
+
+  const importance = ExpoNotifications.AndroidImportance.HIGH;
+  expect(ExpoNotifications.setNotificationChannelAsync.mock.calls).toEqual(
+    { ios: [], android: [['reminders', { name: '提醒', importance }]] }[Platform.OS],
+  );
+});
+
+test('shows a notification that fires in the foreground', async () => {
+  createNativeNotifications();
+
+  const [handler] = ExpoNotifications.setNotificationHandler.mock.lastCall;
+  expect(await handler.handleNotification()).toMatchObject({ shouldShowBanner: true });
+});
+
+test.each([
+  [{ status: 'granted', canAskAgain: true }, 'granted'],
+  [{ status: 'undetermined', canAskAgain: true }, 'undetermined'],
+  [{ status: 'denied', canAskAgain: true }, 'undetermined'],
+  [{ status: 'denied', canAskAgain: false, granted: true }, 'denied'],
+])('reads %j as %s', async (response, expectedPermission) => {
+  ExpoNotifications.getPermissionsAsync.mockResolvedValue(response);
+
+  expect(await createNativeNotifications().getPermission()).toBe(expectedPermission);
+});
+
+test('reads a refused prompt as denied although Android could ask again', async () => {
+  ExpoNotifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: true });
+  const notifications = createNativeNotifications();
+
+  await notifications.requestPermission();
+
+  expect(await notifications.getPermission()).toBe('denied');
+});
+
+test('reads a blocked Android channel as denied', async () => {
+  ExpoNotifications.getPermissionsAsync.mockResolvedValue({ status: 'granted' });
+  ExpoNotifications.getNotificationChannelAsync.mockResolvedValue({
+    importance: ExpoNotifications.AndroidImportance.NONE,
+  });
+
+  expect(await createNativeNotifications().getPermission()).toBe(
+    { ios: 'granted', android: 'denied' }[Platform.OS],
+  );
+});
+
+test('reports a missing exact-alarm permission', async () => {
+  ExpoNotifications.getExactAlarmPermissionsAsync.mockResolvedValue({ status: 'denied' });
+
+  expect(await createNativeNotifications().canScheduleExactAlarms()).toBe(false);
+});
+
+test('delivers the tap that launched the app, and clears it', () => {
+  ExpoNotifications.getLastNotificationResponse.mockReturnValue(RESPONSE);
+  const listener = jest.fn();
+
+  createNativeNotifications().addTapListener(listener);
+
+  expect(listener.mock.calls).toEqual([[{ date: '2027-01-02' }]]);
+  expect(ExpoNotifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
+});
+
+test('delivers a tap while the app is running', () => {
+  const listener = jest.fn();
+  createNativeNotifications().addTapListener(listener);
+
+  ExpoNotifications.addNotificationResponseReceivedListener.mock.lastCall[0](RESPONSE);
+
+  expect(listener.mock.calls).toEqual([[{ date: '2027-01-02' }]]);
+});
