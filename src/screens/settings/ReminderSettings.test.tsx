@@ -1,0 +1,48 @@
+import { screen } from '@testing-library/react-native';
+
+import { createRule } from '../../../test/support/reminderRecords';
+import { openSettings, pressAndSync } from '../../../test/support/reminders';
+import { press } from '../../../test/support/renderApp';
+
+test.each([
+  ['granted', '已經打開'],
+  ['undetermined', '還沒允許'],
+  ['denied', '沒有打開'],
+])('shows the permission %s as %s', async (permission, expectedText) => {
+  await openSettings({ notifications: { permission } });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('opens the system settings', async () => {
+  const { notifications } = await openSettings();
+
+  await press('手機的通知設定');
+
+  expect(notifications.openedSettings).toEqual(['app']);
+});
+
+test('shows the date that reminders are scheduled through', async () => {
+  await openSettings({ rules: [createRule()] });
+
+  expect(screen.getByText('2029年8月8日')).toBeOnTheScreen();
+});
+
+test('the test button asks for the permission and shows a notification at once', async () => {
+  const { notifications } = await openSettings({ notifications: { permission: 'undetermined' } });
+
+  await pressAndSync('傳一則通知試試看');
+
+  expect(notifications.listDelivered().map(({ title }) => title)).toEqual(['通知沒問題']);
+});
+
+test.each([
+  [{ permission: 'denied' }, /手機沒有開通知/],
+  [{ maxScheduleCallCount: 0 }, /沒有傳成功/],
+])('with %j the test button says why nothing arrived', async (notifications, expectedText) => {
+  await openSettings({ notifications });
+
+  await pressAndSync('傳一則通知試試看');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(expectedText);
+});

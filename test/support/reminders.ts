@@ -1,0 +1,55 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { indexById } from './reminderRecords';
+import { createStoredItems, launchApp, press } from './renderApp';
+import { createFakeServices } from '../fakes/fakeServices';
+
+/** `notifications` sets fields of the fake scheduler, whose permission defaults to granted. */
+export function createReminderDevice(options = {}) {
+  const { now = '2027-01-10T10:00+08:00', rules = [], familyDates = [], notifications } = options;
+  const services = createFakeServices({
+    now,
+    storedItems: createStoredItems({
+      reminderRules: indexById(rules),
+      familyDates: indexById(familyDates),
+    }),
+  });
+  Object.assign(services.notifications, { permission: 'granted' }, notifications);
+  return services;
+}
+
+/** Resolves once every write and sync has ended; the fakes use no timers. */
+export function waitForSync() {
+  return act(() => jest.advanceTimersByTimeAsync(0));
+}
+
+export async function openSettings(options) {
+  const services = await launchApp(createReminderDevice(options));
+  await waitForSync();
+  await press('設定', 'tab');
+  return services;
+}
+
+export async function openReminders(options) {
+  const services = await openSettings(options);
+  await press(/^提醒，初一十五/);
+  return services;
+}
+
+export async function pressAndSync(name, role) {
+  await press(name, role);
+  await waitForSync();
+}
+
+export async function returnToApp({ lifecycle }) {
+  await act(() => lifecycle.enterForeground());
+  await waitForSync();
+}
+
+export function readStoredRules({ storage }) {
+  return Object.values(JSON.parse(storage.items.reminderRules).records);
+}
+
+export function getSwitch(name) {
+  return screen.getByRole('switch', { name });
+}
