@@ -1,4 +1,15 @@
-import * as ExpoNotifications from 'expo-notifications';
+import {
+  addNotificationResponseReceivedListener,
+  AndroidImportance,
+  clearLastNotificationResponse,
+  getExactAlarmPermissionsAsync,
+  getLastNotificationResponse,
+  getNotificationChannelAsync,
+  getPermissionsAsync,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+} from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { createNativeNotifications } from './notifications';
@@ -21,7 +32,7 @@ beforeEach(() => jest.resetAllMocks());
 test('schedules with a calendar trigger on iOS and a date trigger on Android', async () => {
   await createNativeNotifications().scheduleNotification(REQUEST);
 
-  expect(ExpoNotifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+  expect(scheduleNotificationAsync).toHaveBeenCalledWith({
     identifier: 'id',
     content: { title: '明天十五', body: '記得買水果', data: { date: '2027-01-02' }, sound: true },
     trigger: {
@@ -43,15 +54,15 @@ test('schedules with a calendar trigger on iOS and a date trigger on Android', a
 test('shows a notification at once, on the reminder channel on Android', async () => {
   await createNativeNotifications().showNotification(REQUEST);
 
-  const [{ trigger }] = ExpoNotifications.scheduleNotificationAsync.mock.lastCall;
+  const [{ trigger }] = scheduleNotificationAsync.mock.lastCall;
   expect(trigger).toEqual({ ios: null, android: { channelId: 'reminders' } }[Platform.OS]);
 });
 
 test('creates a high-importance channel on Android only', async () => {
   await createNativeNotifications().setChannelName('提醒');
 
-  const importance = ExpoNotifications.AndroidImportance.HIGH;
-  expect(ExpoNotifications.setNotificationChannelAsync.mock.calls).toEqual(
+  const importance = AndroidImportance.HIGH;
+  expect(setNotificationChannelAsync.mock.calls).toEqual(
     { ios: [], android: [['reminders', { name: '提醒', importance }]] }[Platform.OS],
   );
 });
@@ -59,7 +70,7 @@ test('creates a high-importance channel on Android only', async () => {
 test('shows a notification that fires in the foreground', async () => {
   createNativeNotifications();
 
-  const [handler] = ExpoNotifications.setNotificationHandler.mock.lastCall;
+  const [handler] = setNotificationHandler.mock.lastCall;
   expect(await handler.handleNotification()).toMatchObject({ shouldShowBanner: true });
 });
 
@@ -69,13 +80,13 @@ test.each([
   [{ status: 'denied', canAskAgain: true }, 'undetermined'],
   [{ status: 'denied', canAskAgain: false, granted: true }, 'denied'],
 ])('reads %j as %s', async (response, expectedPermission) => {
-  ExpoNotifications.getPermissionsAsync.mockResolvedValue(response);
+  getPermissionsAsync.mockResolvedValue(response);
 
   expect(await createNativeNotifications().getPermission()).toBe(expectedPermission);
 });
 
 test('reads a refused prompt as denied although Android could ask again', async () => {
-  ExpoNotifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: true });
+  getPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: true });
   const notifications = createNativeNotifications();
 
   await notifications.requestPermission();
@@ -84,9 +95,9 @@ test('reads a refused prompt as denied although Android could ask again', async 
 });
 
 test('reads a blocked Android channel as denied', async () => {
-  ExpoNotifications.getPermissionsAsync.mockResolvedValue({ status: 'granted' });
-  ExpoNotifications.getNotificationChannelAsync.mockResolvedValue({
-    importance: ExpoNotifications.AndroidImportance.NONE,
+  getPermissionsAsync.mockResolvedValue({ status: 'granted' });
+  getNotificationChannelAsync.mockResolvedValue({
+    importance: AndroidImportance.NONE,
   });
 
   expect(await createNativeNotifications().getPermission()).toBe(
@@ -95,26 +106,26 @@ test('reads a blocked Android channel as denied', async () => {
 });
 
 test('reports a missing exact-alarm permission', async () => {
-  ExpoNotifications.getExactAlarmPermissionsAsync.mockResolvedValue({ status: 'denied' });
+  getExactAlarmPermissionsAsync.mockResolvedValue({ status: 'denied' });
 
   expect(await createNativeNotifications().canScheduleExactAlarms()).toBe(false);
 });
 
 test('delivers the tap that launched the app, and clears it', () => {
-  ExpoNotifications.getLastNotificationResponse.mockReturnValue(RESPONSE);
+  getLastNotificationResponse.mockReturnValue(RESPONSE);
   const listener = jest.fn();
 
   createNativeNotifications().addTapListener(listener);
 
   expect(listener.mock.calls).toEqual([[{ date: '2027-01-02' }]]);
-  expect(ExpoNotifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
+  expect(clearLastNotificationResponse).toHaveBeenCalledTimes(1);
 });
 
 test('delivers a tap while the app is running', () => {
   const listener = jest.fn();
   createNativeNotifications().addTapListener(listener);
 
-  ExpoNotifications.addNotificationResponseReceivedListener.mock.lastCall[0](RESPONSE);
+  addNotificationResponseReceivedListener.mock.lastCall[0](RESPONSE);
 
   expect(listener.mock.calls).toEqual([[{ date: '2027-01-02' }]]);
 });

@@ -1,4 +1,22 @@
-import * as ExpoNotifications from 'expo-notifications';
+import {
+  addNotificationResponseReceivedListener,
+  AndroidImportance,
+  cancelScheduledNotificationAsync,
+  clearLastNotificationResponse,
+  getAllScheduledNotificationsAsync,
+  getExactAlarmPermissionsAsync,
+  getLastNotificationResponse,
+  getNotificationChannelAsync,
+  getPermissionsAsync,
+  requestExactAlarmPermissionsAsync,
+  requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+  type NotificationResponse,
+  type NotificationTriggerInput,
+} from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
 /** `undetermined` means that the system's prompt can be shown. */
@@ -39,8 +57,8 @@ export interface Notifications {
 
 const CHANNEL_ID = 'reminders';
 
-function createTrigger(fireAt: Date): ExpoNotifications.NotificationTriggerInput {
-  const { CALENDAR, DATE } = ExpoNotifications.SchedulableTriggerInputTypes;
+function createTrigger(fireAt: Date): NotificationTriggerInput {
+  const { CALENDAR, DATE } = SchedulableTriggerInputTypes;
   if (Platform.OS === 'android') return { type: DATE, date: fireAt, channelId: CHANNEL_ID };
   // iOS converts a DATE trigger to a relative interval. UTC has no repeated or skipped times.
   return {
@@ -58,15 +76,15 @@ function createTrigger(fireAt: Date): ExpoNotifications.NotificationTriggerInput
 /** Android lets the user block the channel while the app's permission stays granted. */
 async function isChannelBlocked(): Promise<boolean> {
   if (Platform.OS !== 'android') return false;
-  const channel = await ExpoNotifications.getNotificationChannelAsync(CHANNEL_ID);
-  return channel?.importance === ExpoNotifications.AndroidImportance.NONE;
+  const channel = await getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === AndroidImportance.NONE;
 }
 
 export function createNativeNotifications(): Notifications {
   let hasRequestedPermission = false;
 
   // Without a handler, a notification that fires in the foreground is not shown.
-  ExpoNotifications.setNotificationHandler({
+  setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
       shouldShowList: true,
@@ -77,56 +95,55 @@ export function createNativeNotifications(): Notifications {
 
   return {
     async getPermission() {
-      const { status, canAskAgain } = await ExpoNotifications.getPermissionsAsync();
+      const { status, canAskAgain } = await getPermissionsAsync();
       if (status === 'granted') return (await isChannelBlocked()) ? 'denied' : 'granted';
       // Android 13+ reports `denied` with canAskAgain both before and after the first prompt.
       return canAskAgain && !hasRequestedPermission ? 'undetermined' : 'denied';
     },
     async requestPermission() {
-      await ExpoNotifications.requestPermissionsAsync({
+      await requestPermissionsAsync({
         ios: { allowAlert: true, allowSound: true },
       });
       hasRequestedPermission = true;
     },
     canScheduleExactAlarms: async () =>
-      (await ExpoNotifications.getExactAlarmPermissionsAsync()).status === 'granted',
+      (await getExactAlarmPermissionsAsync()).status === 'granted',
     openSettings: () => Linking.openSettings(),
     async openExactAlarmSettings() {
-      await ExpoNotifications.requestExactAlarmPermissionsAsync();
+      await requestExactAlarmPermissionsAsync();
     },
     async setChannelName(name) {
       if (Platform.OS !== 'android') return;
-      await ExpoNotifications.setNotificationChannelAsync(CHANNEL_ID, {
+      await setNotificationChannelAsync(CHANNEL_ID, {
         name,
-        importance: ExpoNotifications.AndroidImportance.HIGH,
+        importance: AndroidImportance.HIGH,
       });
     },
     async listPendingIds() {
-      const requests = await ExpoNotifications.getAllScheduledNotificationsAsync();
+      const requests = await getAllScheduledNotificationsAsync();
       return requests.map(({ identifier }) => identifier);
     },
     async scheduleNotification({ id, fireAt, title, body, data }) {
-      await ExpoNotifications.scheduleNotificationAsync({
+      await scheduleNotificationAsync({
         identifier: id,
         content: { title, body, data, sound: true },
         trigger: createTrigger(fireAt),
       });
     },
-    cancelNotification: (id) => ExpoNotifications.cancelScheduledNotificationAsync(id),
+    cancelNotification: (id) => cancelScheduledNotificationAsync(id),
     async showNotification({ title, body }) {
-      await ExpoNotifications.scheduleNotificationAsync({
+      await scheduleNotificationAsync({
         content: { title, body, sound: true },
         trigger: Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null,
       });
     },
     addTapListener(listener) {
-      function handleResponse(response: ExpoNotifications.NotificationResponse): void {
-        ExpoNotifications.clearLastNotificationResponse();
+      function handleResponse(response: NotificationResponse): void {
+        clearLastNotificationResponse();
         listener(response.notification.request.content.data);
       }
-      const subscription =
-        ExpoNotifications.addNotificationResponseReceivedListener(handleResponse);
-      const launchResponse = ExpoNotifications.getLastNotificationResponse();
+      const subscription = addNotificationResponseReceivedListener(handleResponse);
+      const launchResponse = getLastNotificationResponse();
       if (launchResponse) handleResponse(launchResponse);
       return () => subscription.remove();
     },

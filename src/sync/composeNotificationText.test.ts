@@ -1,10 +1,6 @@
 import { composeNotificationText } from './composeNotificationText';
-import {
-  createFamilyDate,
-  createFamilyRule,
-  createRule,
-  indexById,
-} from '../../test/support/reminderRecords';
+import { createFamilyDate } from '../../test/support/familyRecords';
+import { createFamilyRule, createRule, indexById } from '../../test/support/reminderRecords';
 import { createLocalInstant } from '../domain/calendar/localTime';
 import { planNotifications } from '../domain/reminders/notificationPlan';
 import { WORSHIP_EVENTS } from '../domain/worship/worshipEvents';
@@ -29,15 +25,15 @@ test('says what, when and what to prepare', () => {
 
 test('says the same in English', () => {
   expect(composeTexts([createRule()], { language: 'en' })[0]).toEqual({
-    title: 'Tomorrow: Full Moon. Remember to buy fruit',
-    body: 'Fri Jan 22, 12th lunar month 15th. Offer incense, tea, flowers and fruit.',
+    title: 'Tomorrow: Full Moon',
+    body: 'Remember to buy fruit. Fri Jan 22, 12th lunar month 15th. Offer incense, tea, flowers and fruit.',
   });
 });
 
 test.each([
   ['festival', 'dongzhi', 3, '3 天後冬至，記得買湯圓'],
   ['festival', 'duanwu', 0, '今天端午，記得準備粽子'],
-  ['deityBirthday', 'jigong-birthday', 2, '後天濟公聖誕，記得準備鮮花水果'],
+  ['deityBirthday', 'jigong-birthday', 2, '後天是濟公聖誕，記得準備鮮花水果'],
 ])('the title for the %s %s, %i days ahead, is %s', (type, targetId, daysAhead, expectedTitle) => {
   expect(composeTexts([createRule({ type, targetId, daysAhead })])[0].title).toBe(expectedTitle);
 });
@@ -70,7 +66,7 @@ test('gives each reminder of a merged notification a line', () => {
   const rules = [createRule(), createRule({ id: 'feast', type: 'feastDay', daysAhead: 2 })];
 
   expect(composeTexts(rules)[0]).toEqual({
-    title: '明天是十五，另外還有 1 件事',
+    title: '明天十五，另外還有 1 件事',
     body: '1月22日（週五）十五，記得買水果。\n1月23日（週六）尾牙，記得準備牲禮和刈包。',
   });
 });

@@ -42,22 +42,17 @@ function composeSingleText(reminder: Reminder, context: TextContext): Notificati
   const { language } = context;
   const strings = notificationStrings[language];
   const day = strings.formatRelativeDay(reminder.daysAhead);
-  const name = getName(reminder, context);
+  const headline = strings.formatHeadline(day, getName(reminder, context));
   const preparation = getPreparation(reminder, language);
   const dates = commonStrings[language].joinPhrases([
     formatDate(reminder.date, language),
     dateFormats[language].formatLabelledLunarDate(toLunarDate(reminder.date)),
   ]);
   if (reminder.subjectKind !== 'event') {
-    return {
-      title: strings.formatHeadline(day, name),
-      body: strings.joinSentences([dates, preparation]),
-    };
+    return { title: headline, body: strings.formatFamilyBody(dates, preparation) };
   }
-  return {
-    title: strings.formatEventTitle(strings.formatEventHeadline(day, name), preparation),
-    body: strings.joinSentences([dates, getEventText(reminder.subjectId, language).action]),
-  };
+  const { action } = getEventText(reminder.subjectId, language);
+  return strings.formatEventText({ headline, preparation, dates, action });
 }
 
 /** The title names what is on the earliest date, and the body has a line for each reminder. */

@@ -1,11 +1,7 @@
 import { startNotificationSync } from './notificationSync';
 import { createFakeServices } from '../../test/fakes/fakeServices';
-import {
-  createFamilyDate,
-  createFamilyRule,
-  createRule,
-  indexById,
-} from '../../test/support/reminderRecords';
+import { createFamilyDate } from '../../test/support/familyRecords';
+import { createFamilyRule, createRule, indexById } from '../../test/support/reminderRecords';
 import { createStoredItems } from '../../test/support/renderApp';
 import { startDeviceUpdates } from '../store/deviceStore';
 import { createStores } from '../store/stores';
@@ -99,7 +95,9 @@ describe('triggers', () => {
   test('renaming a family date rewrites its notification', async () => {
     const app = await launchSync(createDevice({ rules: [], familyDates: [createFamilyDate()] }));
 
-    await app.updateRecords('familyDates', { grandmother: createFamilyDate({ name: '外婆' }) });
+    await app.updateRecords('familyDates', {
+      阿嬤: createFamilyDate({ id: '阿嬤', name: '外婆' }),
+    });
     await waitForSync();
 
     expect(app.notifications.listPending()[0].title).toBe('明天是外婆的農曆生日');

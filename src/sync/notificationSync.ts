@@ -31,7 +31,8 @@ export function startNotificationSync(stores: Stores, services: Services): () =>
   let inputs = getSyncInputs(stores);
   let isRunning = false;
   let isRunQueued = false;
-  // False at launch: Android lists alarms that a force-stop removed, and restores another phone's index.
+  // False at launch: Android lists alarms that a force-stop removed, and can restore the index
+  // of another phone.
   let isIndexReliable = false;
 
   async function queueRun(): Promise<void> {

@@ -44,10 +44,14 @@ export function createFakeNotifications(clock: FakeClock): FakeNotifications {
     pendingRequests = pendingRequests.filter((request) => request.id !== id);
   }
 
-  async function scheduleNotification(request: NotificationRequest): Promise<void> {
+  function throwIfFailing(id: string): void {
     if (fake.scheduleCallCount >= fake.maxScheduleCallCount) {
-      throw new Error(`Simulated scheduling failure for id ${request.id}`);
+      throw new Error(`Simulated scheduling failure for id ${id}`);
     }
+  }
+
+  async function scheduleNotification(request: NotificationRequest): Promise<void> {
+    throwIfFailing(request.id);
     removeRequest(request.id);
     if (pendingRequests.length >= MAX_PENDING_COUNT) {
       throw new RangeError(`id ${request.id} exceeds ${MAX_PENDING_COUNT} pending notifications`);
@@ -77,8 +81,11 @@ export function createFakeNotifications(clock: FakeClock): FakeNotifications {
     listPendingIds: async () => fake.listPending().map(({ id }) => id),
     scheduleNotification,
     cancelNotification: async (id) => removeRequest(id),
-    showNotification: (text) =>
-      scheduleNotification({ ...text, id: 'immediate', fireAt: clock.getNow(), data: {} }),
+    async showNotification(text) {
+      throwIfFailing('immediate');
+      deliverDueRequests();
+      deliveredRequests.push({ ...text, id: 'immediate', fireAt: clock.getNow(), data: {} });
+    },
     addTapListener(listener) {
       tapListener = listener;
       if (launchData !== null) listener(launchData);

@@ -8,19 +8,6 @@ export function createRule(fields = {}) {
   return { ...defaults, daysAhead: 1, time: '08:00', ...fields };
 }
 
-/** Defaults to 阿嬤's birthday on lunar 8/15. */
-export function createFamilyDate(fields = {}) {
-  const defaults = { id: 'grandmother', kind: 'lunarBirthday', name: '阿嬤' };
-  return {
-    ...defaults,
-    lunarMonth: 8,
-    lunarDay: 15,
-    isLeapMonth: false,
-    lunarYear: null,
-    ...fields,
-  };
-}
-
 export function createFamilyRule({ id, kind }, fields = {}) {
   return createRule({ id: `rule-${id}`, type: kind, targetId: id, ...fields });
 }

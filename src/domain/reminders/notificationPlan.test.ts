@@ -1,10 +1,6 @@
 import { planNotifications } from './notificationPlan';
-import {
-  createFamilyDate,
-  createFamilyRule,
-  createRule,
-  indexById,
-} from '../../../test/support/reminderRecords';
+import { createFamilyDate } from '../../../test/support/familyRecords';
+import { createFamilyRule, createRule, indexById } from '../../../test/support/reminderRecords';
 import { createLocalInstant } from '../calendar/localTime';
 
 const TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
@@ -147,7 +143,7 @@ describe('merging', () => {
 
     const [notification] = createPlan([rule], { familyDates }).notifications;
 
-    expect(listSubjectIds(notification)).toEqual(['grandmother', 'weiya']);
+    expect(listSubjectIds(notification)).toEqual(['阿嬤', 'weiya']);
   });
 
   test('never merges a death anniversary', () => {

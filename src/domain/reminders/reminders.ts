@@ -83,7 +83,7 @@ function listFamilyRuleOccurrences(
 }
 
 /** Returns null for an event rule, and for a family rule whose family date was deleted. */
-export function findRuleFamilyDate(
+function findRuleFamilyDate(
   rule: ReminderRule,
   familyDatesById: ReminderSources['familyDatesById'],
 ): FamilyDate | null {

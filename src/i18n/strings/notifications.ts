@@ -1,18 +1,28 @@
 import { defineTranslations } from '../translations';
 
+interface EventPhrases {
+  headline: string;
+  preparation: string;
+  dates: string;
+  action: string;
+}
+
 export const notificationStrings = defineTranslations(
   {
     channelName: '拜拜和家人的提醒',
     formatRelativeDay: (dayCount: number) =>
       ['今天', '明天', '後天'][dayCount] ?? `${dayCount} 天後`,
-    formatEventHeadline: (day: string, name: string) => `${day}${name}`,
-    formatHeadline: (day: string, name: string) => `${day}是${name}`,
+    // 「明天十五」 is idiomatic; a longer name needs 是, as in 「明天是天公生」.
+    formatHeadline: (day: string, name: string) => `${day}${name.length > 2 ? '是' : ''}${name}`,
     formatOthers: (count: number) => `另外還有 ${count} 件事`,
     formatLine: (date: string, name: string, preparation: string) =>
       `${date}${name}，${preparation}。`,
-    formatEventTitle: (headline: string, preparation: string) => `${headline}，${preparation}`,
+    formatEventText: ({ headline, preparation, dates, action }: EventPhrases) => ({
+      title: `${headline}，${preparation}`,
+      body: `${dates}。${action}。`,
+    }),
     formatDate: (monthDay: string, weekday: string) => `${monthDay}（${weekday}）`,
-    joinSentences: (sentences: string[]) => sentences.map((text) => `${text}。`).join(''),
+    formatFamilyBody: (dates: string, preparation: string) => `${dates}。${preparation}。`,
     familyNames: {
       lunarBirthday: (name: string) => `${name}的農曆生日`,
       deathAnniversary: (name: string) => `${name}的忌日`,
@@ -30,13 +40,16 @@ export const notificationStrings = defineTranslations(
   {
     channelName: 'Worship and family reminders',
     formatRelativeDay: (dayCount) => ['Today', 'Tomorrow'][dayCount] ?? `In ${dayCount} days`,
-    formatEventHeadline: (day, name) => `${day}: ${name}`,
     formatHeadline: (day, name) => `${day}: ${name}`,
     formatOthers: (count) => `and ${count} more`,
     formatLine: (date, name, preparation) => `${date}: ${name}. ${preparation}.`,
-    formatEventTitle: (headline, preparation) => `${headline}. ${preparation}`,
+    // A title with the preparation would not fit one line.
+    formatEventText: ({ headline, preparation, dates, action }) => ({
+      title: headline,
+      body: `${preparation}. ${dates}. ${action}.`,
+    }),
     formatDate: (monthDay, weekday) => `${weekday} ${monthDay}`,
-    joinSentences: (sentences) => sentences.map((text) => `${text.replace(/\.$/, '')}.`).join(' '),
+    formatFamilyBody: (dates, preparation) => `${dates}. ${preparation}.`,
     familyNames: {
       lunarBirthday: (name) => `${name}’s lunar birthday`,
       deathAnniversary: (name) => `Memorial day for ${name}`,

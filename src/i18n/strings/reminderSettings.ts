@@ -7,7 +7,7 @@ export const reminderSettingsStrings = defineTranslations(
     permission: '手機通知',
     permissions: { granted: '已經打開', undetermined: '還沒允許', denied: '沒有打開' },
     scheduledThrough: '提醒已經排到',
-    scheduledThroughHint: '每次打開 App，都會再往後排。',
+    scheduledThroughHint: '打開 App 就會往後排',
     openSettings: '手機的通知設定',
     sendTest: '傳一則通知試試看',
     testResults: {
@@ -22,7 +22,7 @@ export const reminderSettingsStrings = defineTranslations(
     permission: 'Notifications',
     permissions: { granted: 'On', undetermined: 'Not allowed yet', denied: 'Off' },
     scheduledThrough: 'Scheduled through',
-    scheduledThroughHint: 'Opening the app extends this.',
+    scheduledThroughHint: 'Opening the app extends it',
     openSettings: 'Open phone settings',
     sendTest: 'Send a test notification',
     testResults: {

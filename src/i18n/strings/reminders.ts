@@ -34,7 +34,7 @@ export const reminderStrings = defineTranslations(
   },
   {
     title: 'Reminders',
-    addRule: 'Add a reminder',
+    addRule: 'Add reminder',
     edit: 'Edit',
     allEvents: {
       first15: '1st and 15th',

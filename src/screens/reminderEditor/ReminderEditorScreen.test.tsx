@@ -138,3 +138,23 @@ test('asks before discarding a change', async () => {
 
   expect(alerts.confirmations.map(({ title }) => title)).toEqual(['還沒儲存']);
 });
+
+test('going back from the list of deities returns to the unchanged form', async () => {
+  const { alerts } = await openNewRule();
+  await press('神明', 'radio');
+  await press(/選神明/);
+
+  await pressAndSync('返回');
+
+  expect(screen.getByRole('radio', { name: '神明' })).toBeChecked();
+  expect(alerts.confirmations).toEqual([]);
+});
+
+test('still asks before discarding after a deity was chosen', async () => {
+  const { alerts } = await openNewRule();
+  await chooseDeity('媽祖生');
+
+  await pressAndSync('返回');
+
+  expect(alerts.confirmations).toHaveLength(1);
+});

@@ -2,15 +2,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 
 import { NotificationPreview } from './NotificationPreview';
-import { createDraft } from './ruleDraft';
+import { changeDraftTarget, createDraft, isLimitedByMinDaysAhead } from './ruleDraft';
 import { ScopeFields } from './ScopeFields';
-import {
-  getMinDaysAhead,
-  isEventRule,
-  isSameReminder,
-  listCoveredEvents,
-  type EventRule,
-} from '../../domain/reminders/reminderRule';
+import { TargetPicker } from './TargetPicker';
+import { getMinDaysAhead, isEventRule, isSameReminder } from '../../domain/reminders/reminderRule';
 import { commonStrings } from '../../i18n/strings/common';
 import { reminderEditorStrings } from '../../i18n/strings/reminderEditor';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -29,14 +24,6 @@ import { SectionTitle } from '../../ui/SectionTitle';
 import { useDiscardConfirmation } from '../../ui/useDiscardConfirmation';
 import { useStrings } from '../../ui/useLanguage';
 
-/** True when the rule covers an event whose minimum overrides or limits `daysAhead`. */
-function isLimitedByMinDaysAhead(rule: EventRule): boolean {
-  return (
-    getMinDaysAhead(rule.targetId) > 0 ||
-    listCoveredEvents(rule).some(({ id }) => getMinDaysAhead(id) > rule.daysAhead)
-  );
-}
-
 export function ReminderEditorScreen(props: StackScreenProps<'ReminderEditor'>): ReactNode {
   const { navigation, route } = props;
   const { ruleId, type, targetId } = route.params;
@@ -52,7 +39,8 @@ export function ReminderEditorScreen(props: StackScreenProps<'ReminderEditor'>):
     storedRule ? { ...storedRule, enabled: true } : createDraft(ids.createId(), type, targetId),
   );
   const [draft, setDraft] = useState(initialDraft);
-  const leaveScreen = useDiscardConfirmation(!isSameReminder(draft, initialDraft));
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const leaveScreen = useDiscardConfirmation(!isPickerOpen && !isSameReminder(draft, initialDraft));
 
   function deleteRule(id: string): void {
     void reminderRules.getState().updateRecords({ [id]: undefined });
@@ -71,6 +59,17 @@ export function ReminderEditorScreen(props: StackScreenProps<'ReminderEditor'>):
     leaveScreen();
   }
 
+  function selectTarget(selectedTargetId: string | null): void {
+    setDraft(changeDraftTarget(draft, selectedTargetId));
+    setIsPickerOpen(false);
+  }
+
+  if (isPickerOpen) {
+    return (
+      <TargetPicker scope={draft} onSelect={selectTarget} onClose={() => setIsPickerOpen(false)} />
+    );
+  }
+
   const saveLabel = storedRule?.enabled === false ? strings.saveAndEnable : save;
   return (
     <Screen
@@ -78,7 +77,7 @@ export function ReminderEditorScreen(props: StackScreenProps<'ReminderEditor'>):
       footer={<Button label={saveLabel} onPress={saveDraft} />}
     >
       <ScrollBody>
-        <ScopeFields draft={draft} onChange={setDraft} />
+        <ScopeFields draft={draft} onChange={setDraft} onOpenPicker={() => setIsPickerOpen(true)} />
         <Card>
           <ReminderTimingFields
             timing={draft}

@@ -1,8 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { changeDraftTarget, changeDraftType } from './ruleDraft';
-import { TargetPicker } from './TargetPicker';
+import { changeDraftType } from './ruleDraft';
 import type { EventRule } from '../../domain/reminders/reminderRule';
 import { reminderEditorStrings } from '../../i18n/strings/reminderEditor';
 import { ListCard } from '../../ui/Card';
@@ -15,45 +14,30 @@ import { useReminderFormat } from '../../ui/useReminderFormat';
 interface ScopeFieldsProps {
   draft: EventRule;
   onChange: (draft: EventRule) => void;
+  onOpenPicker: () => void;
 }
 
 /** The rule's type, and the event or events that it covers. */
-export function ScopeFields({ draft, onChange }: ScopeFieldsProps): ReactNode {
+export function ScopeFields({ draft, onChange, onOpenPicker }: ScopeFieldsProps): ReactNode {
   const strings = useStrings(reminderEditorStrings);
   const { formatScope } = useReminderFormat();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-
-  function selectTarget(targetId: string | null): void {
-    onChange(changeDraftTarget(draft, targetId));
-    setIsPickerOpen(false);
-  }
-
   return (
-    <>
-      <ListCard>
-        <View style={styles.typeField}>
-          <Text isBold>{strings.typeTitle}</Text>
-          <SegmentedControl
-            label={strings.typeTitle}
-            options={strings.types}
-            value={draft.type}
-            onChange={(type) => onChange(changeDraftType(draft, type))}
-          />
-        </View>
-        <ListRow
-          title={formatScope(draft)}
-          pill={{ text: strings.targetTitles[draft.type] }}
-          onPress={() => setIsPickerOpen(true)}
+    <ListCard>
+      <View style={styles.typeField}>
+        <Text isBold>{strings.typeTitle}</Text>
+        <SegmentedControl
+          label={strings.typeTitle}
+          options={strings.types}
+          value={draft.type}
+          onChange={(type) => onChange(changeDraftType(draft, type))}
         />
-      </ListCard>
-      {isPickerOpen && (
-        <TargetPicker
-          scope={draft}
-          onSelect={selectTarget}
-          onClose={() => setIsPickerOpen(false)}
-        />
-      )}
-    </>
+      </View>
+      <ListRow
+        title={formatScope(draft)}
+        pill={{ text: strings.targetTitles[draft.type] }}
+        onPress={onOpenPicker}
+      />
+    </ListCard>
   );
 }
 

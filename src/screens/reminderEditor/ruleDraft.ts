@@ -1,6 +1,7 @@
 import {
   getDefaultTiming,
   getMinDaysAhead,
+  listCoveredEvents,
   MAJOR_EVENTS_TARGET_ID,
   type EventRule,
   type EventRuleType,
@@ -31,4 +32,12 @@ export function changeDraftType(draft: EventRule, type: EventRuleType): EventRul
 
 export function changeDraftTarget(draft: EventRule, targetId: string | null): EventRule {
   return { ...draft, targetId, daysAhead: Math.max(draft.daysAhead, getMinDaysAhead(targetId)) };
+}
+
+/** True when the rule covers an event whose minimum overrides or limits `daysAhead`. */
+export function isLimitedByMinDaysAhead(rule: EventRule): boolean {
+  return (
+    getMinDaysAhead(rule.targetId) > 0 ||
+    listCoveredEvents(rule).some(({ id }) => getMinDaysAhead(id) > rule.daysAhead)
+  );
 }

@@ -1,10 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import {
-  createFamilyDate,
-  createFamilyRule,
-  createRule,
-} from '../../../test/support/reminderRecords';
+import { createFamilyDate } from '../../../test/support/familyRecords';
+import { createFamilyRule, createRule } from '../../../test/support/reminderRecords';
 import {
   getSwitch,
   openReminders,

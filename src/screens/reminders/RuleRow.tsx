@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
   status: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 4,
+    gap: 8,
     paddingLeft: 12,
     paddingRight: 8,
     paddingVertical: 8,

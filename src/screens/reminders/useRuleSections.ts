@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { sortByNextOccurrence } from '../../domain/reminders/anniversary';
+import { listFamilyDateRules } from '../../domain/reminders/familyDate';
 import {
   isEventRule,
   listCoveredEvents,
@@ -54,7 +55,7 @@ export function useRuleSections(): RuleSections {
     return sortedFamilyDates
       .filter(({ kind }) => (kind === 'deathAnniversary') === isMemorial)
       .flatMap(({ id, name }) =>
-        rules.filter((rule) => rule.targetId === id).map((rule) => createItem(rule, name)),
+        listFamilyDateRules(rules, id).map((rule) => createItem(rule, name)),
       );
   }
 

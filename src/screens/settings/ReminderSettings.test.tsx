@@ -46,3 +46,12 @@ test.each([
 
   expect(screen.getByRole('alert')).toHaveTextContent(expectedText);
 });
+
+test('the test notification leaves a full schedule intact', async () => {
+  const { notifications } = await openSettings({ rules: [createRule()] });
+
+  await pressAndSync('傳一則通知試試看');
+
+  expect(notifications.listDelivered()).toHaveLength(1);
+  expect(notifications.listPending()).toHaveLength(64);
+});

@@ -3,12 +3,8 @@ import { reminderEditorStrings } from '../../../src/i18n/strings/reminderEditor'
 import { reminderStrings } from '../../../src/i18n/strings/reminders';
 import { reminderSettingsStrings } from '../../../src/i18n/strings/reminderSettings';
 import { reminderTimingStrings } from '../../../src/i18n/strings/reminderTiming';
-import {
-  createFamilyDate,
-  createFamilyRule,
-  createRule,
-  indexById,
-} from '../../support/reminderRecords';
+import { createFamilyDate } from '../../support/familyRecords';
+import { createFamilyRule, createRule, indexById } from '../../support/reminderRecords';
 import { test } from '../layoutTest';
 
 const FAMILY_DATES = [
