@@ -78,8 +78,8 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.config.js', 'test/support/*.js'],
-    languageOptions: { globals: { __dirname: 'readonly' } },
+    files: ['*.config.js', 'plugins/**/*.js', 'test/support/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly', __filename: 'readonly' } },
   },
   {
     files: ['**/*.{ts,tsx}'],

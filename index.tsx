@@ -19,6 +19,11 @@ import { nativeSheets } from './src/services/sheets';
 import { createNativeSpeech } from './src/services/speech';
 import { nativeStorage } from './src/services/storage';
 import { createNativeWidgets } from './src/services/widgets';
+import { WIDGET_URL } from './src/widgets/widgetUrl';
+
+// A release uses the layout in the native build. Development sends the current one on each reload.
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would stay in a release
+const layoutSource: string = __DEV__ ? require('./src/widgets/layout.generated').LAYOUT_SOURCE : '';
 
 const services: Services = {
   accessibility: nativeAccessibility,
@@ -36,7 +41,7 @@ const services: Services = {
   sheets: nativeSheets,
   speech: createNativeSpeech(),
   storage: nativeStorage,
-  widgets: createNativeWidgets(),
+  widgets: createNativeWidgets({ layoutSource, tapUrl: WIDGET_URL }),
 };
 
 function PhoneApp(): ReactNode {

@@ -31,6 +31,11 @@ export default defineConfig({
   projects: [
     // Runs first, so that the first bundle is built once and not inside every worker's timeout.
     { name: 'preview', testMatch: 'preview.spec.ts', timeout: 600_000, workers: 1 },
+    {
+      name: 'widgets',
+      testMatch: 'widgets/*.spec.ts',
+      use: { viewport: { width: 1700, height: 900 } },
+    },
     ...LAYOUT_VARIANTS.map((variant) => ({
       name: variant.name,
       testMatch: 'screens/*.spec.ts',

@@ -1,3 +1,9 @@
+// prettier-ignore
+export const FUNERAL_ACTIVITY_IDS = [
+  'burial', 'dig-grave', 'encoffin', 'move-coffin', 'funeral-rites', 'start-mourning',
+  'end-mourning', 'exhume', 'repair-grave', 'erect-gravestone', 'prepare-grave', 'prepare-coffin',
+] as const;
+
 /** In display order: common household activities first, farm and funeral activities last. */
 // prettier-ignore
 export const ACTIVITY_IDS = [
@@ -25,9 +31,7 @@ export const ACTIVITY_IDS = [
   'plant', 'dig-well', 'dig-pond', 'dig-channel', 'release-water', 'fell-trees',
   'acquire-livestock', 'herd-livestock', 'build-pen', 'train-animals', 'catch-pests', 'hunt',
   'fish', 'make-nets', 'harvest-honey', 'set-up-loom', 'install-mill', 'gui-xiu',
-  // Funerals
-  'burial', 'dig-grave', 'encoffin', 'move-coffin', 'funeral-rites', 'start-mourning',
-  'end-mourning', 'exhume', 'repair-grave', 'erect-gravestone', 'prepare-grave', 'prepare-coffin',
+  ...FUNERAL_ACTIVITY_IDS,
 ] as const;
 
 /** 餘事勿取 and 諸事不宜: entries of the 宜 and 忌 lists that are not activities. */

@@ -1,0 +1,17 @@
+import { settingsStrings } from '../../../src/i18n/strings/settings';
+import { test } from '../layoutTest';
+
+const DAYS = {
+  widgets: '2027-01-23T10:00',
+  'widgets-leap-month': '2034-01-19T10:00',
+  'widgets-clock-error': '2101-01-01T10:00',
+};
+
+for (const [screenshotName, now] of Object.entries(DAYS)) {
+  test(`the widgets page at ${now}`, async ({ app }) => {
+    await app.launch({ now });
+    await app.openTab('Settings');
+    await app.press(settingsStrings[app.language].widgets);
+    await app.checkScreen(screenshotName);
+  });
+}
