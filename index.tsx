@@ -21,7 +21,7 @@ import { nativeStorage } from './src/services/storage';
 import { createNativeWidgets } from './src/services/widgets';
 import { WIDGET_URL } from './src/widgets/widgetUrl';
 
-// A release uses the layout in the native build. Development sends the current one on each reload.
+// A release uses the layout in the native build. Development sends the current one at launch.
 // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would stay in a release
 const layoutSource: string = __DEV__ ? require('./src/widgets/layout.generated').LAYOUT_SOURCE : '';
 

@@ -17,8 +17,8 @@ import { createColumn, createRow, type BoxNode, type Dimensions } from '../widge
 
 const PADDING_BOTTOM = 8;
 const DIVIDER_GAP = 12;
-/** The censer is drawn only when the event's name fits beside it at this size. */
-const MIN_TITLE_SIZE_BESIDE_CENSER = 20;
+/** Further event names and the censer are dropped before the title gets smaller than this. */
+const PREFERRED_TITLE_SIZE = 22;
 
 function listHeadings({ day, language }: LayoutContext): string[] {
   const { joinFacts, tabs } = commonStrings[language];
@@ -35,8 +35,8 @@ function createWorshipBand(context: LayoutContext, { width, height }: Dimensions
   const title =
     day.eventNames.length === 0
       ? commonStrings[language].appName
-      : selectFittingText(listEventTitles(context), width);
-  const hasCenser = fitsWidth(title, width - censerSize, MIN_TITLE_SIZE_BESIDE_CENSER);
+      : selectFittingText(listEventTitles(context), width, PREFERRED_TITLE_SIZE);
+  const hasCenser = fitsWidth(title, width - censerSize, PREFERRED_TITLE_SIZE);
   const textWidth = hasCenser ? width - censerSize : width;
 
   return createRow({ width: 'fill', height, isCentered: true, background: colors.primary }, [
@@ -108,7 +108,7 @@ export function createLargeLayout(context: LayoutContext): BoxNode {
   const { colors, height } = context;
   const width = context.width - (context.width < 300 ? 24 : 32);
   const bandHeight = Math.min(112, Math.floor(height * 0.28));
-  const dateHeight = Math.min(144, Math.floor(height * 0.38));
+  const dateHeight = Math.min(144, Math.floor(height * 0.36));
   const rowHeight = Math.floor((height - bandHeight - dateHeight - 1 - PADDING_BOTTOM) / 2);
 
   return createColumn({ width: 'fill', height: 'fill', background: colors.surface }, [

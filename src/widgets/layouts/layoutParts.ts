@@ -55,20 +55,23 @@ export function fitWorshipLines(context: LayoutContext, bounds: Dimensions): str
   if (leadName === undefined) return [commonStrings[language].tabs.Today];
 
   const countdown = formatCountdown(day.daysUntilWorship);
+  // On a worship day, the name can stand without its countdown.
+  const isToday = day.daysUntilWorship === 0;
   const wrapWords = (text: string): string[] => wrapItems(text.split(' '), ' ', bounds.width);
-  const listWrappedForms = (name: string): string[][] => [
-    [countdown, ...wrapWords(name)],
-    wrapWords(formatWorshipLine(countdown, name)),
-    ...(day.daysUntilWorship === 0 ? [wrapWords(name)] : []),
-  ];
+  const wrappedForms = [
+    [countdown, ...wrapWords(leadName)],
+    wrapWords(formatWorshipLine(countdown, leadName)),
+    ...(isToday ? [wrapWords(leadName)] : []),
+  ].sort((first, second) => first.length - second.length);
   const alternatives = [
     ...listEventTitles(context).flatMap((title) => [
       [formatWorshipLine(countdown, title)],
       [countdown, title],
     ]),
-    ...listWrappedForms(leadName),
+    ...wrappedForms,
     [formatWorshipLine(countdown, genericEventName)],
-    ...listWrappedForms(genericEventName),
+    [countdown, genericEventName],
+    ...(isToday ? [[genericEventName]] : []),
   ];
   const fittingLines = alternatives.find(
     (lines) =>

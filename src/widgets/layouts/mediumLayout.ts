@@ -45,18 +45,22 @@ export function createMediumLayout(context: LayoutContext): BoxNode {
     height: Math.min(maxWorshipHeight, worshipLines.length * MIN_LINE_HEIGHT + 16),
   };
   const rowHeight = Math.floor((contentHeight - worshipSize.height) / 2);
-  const termFontSize = rowHeight >= 30 ? 20 : MIN_FONT_SIZE;
+  const termFontSize = contentWidth >= 190 ? 22 : 20;
 
   return createRow({ width: 'fill', height: 'fill', background: colors.surface }, [
     createDatePanel(context, panelWidth),
     createColumn({ width: 'fill', height: 'fill', paddingLeft }, [
       createColumn(
         worshipSize,
-        createFittedLines(worshipLines, worshipSize, {
-          fontSize: 26,
-          color: colors.accent,
-          face: 'serif',
-        }),
+        createFittedLines(
+          worshipLines,
+          { ...worshipSize, height: worshipSize.height - 6 },
+          {
+            fontSize: 26,
+            color: colors.accent,
+            face: 'serif',
+          },
+        ),
       ),
       ...createTermRows(context, { width: contentWidth, height: rowHeight }, termFontSize),
     ]),

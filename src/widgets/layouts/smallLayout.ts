@@ -5,10 +5,11 @@ import {
   type LayoutContext,
 } from './layoutParts';
 import { createTermRows, MIN_TERM_ROW_HEIGHT } from './termRows';
-import { MIN_FONT_SIZE, selectFittingText } from './textFitting';
+import { selectFittingText } from './textFitting';
 import { widgetFaceStrings } from '../../i18n/strings/widgetFace';
 import { createColumn, type BoxNode } from '../widgetNode';
 
+const MAX_TERM_FONT_SIZE = 20;
 const PADDING_BOTTOM = 6;
 const MIN_BODY_HEIGHT = MIN_LINE_HEIGHT + 2 * MIN_TERM_ROW_HEIGHT + PADDING_BOTTOM;
 
@@ -27,7 +28,6 @@ export function createSmallLayout(context: LayoutContext): BoxNode {
     widgetFaceStrings[language].listLunarDates(day),
     contentWidth,
   );
-  const termFontSize = rowHeight >= 30 ? 20 : MIN_FONT_SIZE;
 
   return createColumn({ width: 'fill', height: 'fill', background: colors.surface }, [
     createColumn(
@@ -49,7 +49,7 @@ export function createSmallLayout(context: LayoutContext): BoxNode {
             face: 'serif',
           }),
         ),
-        ...createTermRows(context, { width: contentWidth, height: rowHeight }, termFontSize),
+        ...createTermRows(context, { width: contentWidth, height: rowHeight }, MAX_TERM_FONT_SIZE),
       ],
     ),
   ]);

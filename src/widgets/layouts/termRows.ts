@@ -1,5 +1,11 @@
 import { createLine, type LayoutContext } from './layoutParts';
-import { fitsWidth, getLineHeight, MIN_FONT_SIZE, wrapItems } from './textFitting';
+import {
+  fitsWidth,
+  getFontSizeForHeight,
+  getLineHeight,
+  MIN_FONT_SIZE,
+  wrapItems,
+} from './textFitting';
 import { widgetFaceStrings } from '../../i18n/strings/widgetFace';
 import {
   createColumn,
@@ -40,6 +46,8 @@ function createBadge(
     width: diameter,
     height: diameter,
     isCentered: true,
+    // A Chinese glyph sits below the middle of its line.
+    paddingBottom: language === 'zh-TW' && diameter > MIN_TERM_ROW_HEIGHT ? 2 : 0,
     background: colors[fill],
     cornerRadius: Math.floor(diameter / 2),
   };
@@ -49,10 +57,11 @@ function createBadge(
 export function createTermRows(
   context: LayoutContext,
   rowSize: Dimensions,
-  chineseFontSize: number,
+  maxFontSize: number,
 ): BoxNode[] {
   const { day, language, colors } = context;
   const { termSeparator, hiddenTerms } = widgetFaceStrings[language];
+  const chineseFontSize = Math.min(maxFontSize, getFontSizeForHeight(rowSize.height - 2));
   // English terms are three times as long, so they take the narrowest style.
   const style: TextStyle =
     language === 'en'

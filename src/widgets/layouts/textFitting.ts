@@ -41,9 +41,15 @@ export function fitFontSize(lines: string[], width: number, maxFontSize: number)
   return Math.max(MIN_FONT_SIZE, Math.min(maxFontSize, ...fontSizes));
 }
 
-/** Returns the first of `alternatives` that fits `width` at MIN_FONT_SIZE, or else the last. */
-export function selectFittingText(alternatives: string[], width: number): string {
-  return alternatives.find((text) => fitsWidth(text, width)) ?? alternatives.slice(-1).join('');
+/** Returns the first of `alternatives` that fits `width` at `fontSize`, or else the last. */
+export function selectFittingText(
+  alternatives: string[],
+  width: number,
+  fontSize = MIN_FONT_SIZE,
+): string {
+  return (
+    alternatives.find((text) => fitsWidth(text, width, fontSize)) ?? alternatives.slice(-1).join('')
+  );
 }
 
 /** Joins `items` in order into lines that fit `width`. An item wider than that gets its own line. */

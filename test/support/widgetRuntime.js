@@ -6,7 +6,7 @@ import { createContext, runInContext } from 'node:vm';
 const PACKAGE_DIRECTORY = 'node_modules/expo-widgets';
 
 /** Returns the runtime that expo-widgets' own script builds for a native build. */
-function readRuntimeSource(platform) {
+export function readRuntimeSource(platform) {
   const { version } = JSON.parse(readFileSync(`${PACKAGE_DIRECTORY}/package.json`, 'utf8'));
   const runtimePath = path.resolve(`test-output/widget-runtime/${platform}-${version}.js`);
   if (!existsSync(runtimePath)) {
