@@ -18,6 +18,7 @@ const config: ExpoConfig = {
   version: packageJson.version,
   userInterfaceStyle: 'automatic',
   backgroundColor: LIGHT_BACKGROUND_COLOR,
+  primaryColor: PRIMARY_COLOR,
   icon: './assets/images/icon.png',
   locales: {
     'zh-Hant': { ios: { CFBundleDisplayName: CHINESE_NAME }, android: { app_name: CHINESE_NAME } },
