@@ -92,6 +92,12 @@ test('does not write for a setting that widgets ignore', async () => {
   expect(widgets.snapshots).toHaveLength(1);
 });
 
+test('reports a failed write', () => {
+  const { crashReporter } = startSync({ failsWrites: true });
+
+  expect(crashReporter.reports).toHaveLength(1);
+});
+
 test('tries a failed write again a minute later', () => {
   const { clock, widgets } = startSync({ failsWrites: true });
   widgets.failsWrites = false;
