@@ -4,7 +4,7 @@ export const backupStrings = defineTranslations(
   {
     title: '備份與換手機',
     headline: '家裡的日子，帶著走',
-    introduction: '生日、忌日、提醒和採買清單，存成一個檔案，不用帳號。',
+    introduction: '全部存成一個檔案，不用帳號。',
     exportBackup: '匯出備份檔',
     importBackup: '從備份檔還原',
     stepsTitle: '換手機這樣做',
@@ -52,7 +52,7 @@ export const backupStrings = defineTranslations(
   {
     title: 'Backup',
     headline: 'Take it all with you',
-    introduction: 'Family dates, reminders and shopping lists in one file. No account needed.',
+    introduction: 'One file, and no account needed.',
     exportBackup: 'Export a backup',
     importBackup: 'Restore from a file',
     stepsTitle: 'Moving to a new phone',

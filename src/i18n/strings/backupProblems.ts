@@ -16,7 +16,7 @@ export const backupProblemStrings = defineTranslations(
     messages: {
       'export-failed': '請看看手機空間夠不夠，再匯出一次。',
       'too-large': '備份檔不會超過 10 MB。請選名字是 baibai-backup 開頭的檔案。',
-      unreadable: '可能還沒下載完，或選到了照片這類別的檔案。請重新下載備份檔，再選一次。',
+      unreadable: '可能還沒下載完，或選到了照片之類的檔案。請重新下載備份檔，再選一次。',
       'not-a-backup': '請選這個 App 匯出的檔案，名字是 baibai-backup 開頭。',
       truncated: '檔案少了一段，可能是沒有傳完。請從舊手機再傳一次。',
       'newer-version': '請先更新這個 App，再還原一次。',
@@ -27,6 +27,8 @@ export const backupProblemStrings = defineTranslations(
       `合起來會有 ${count} 個，最多只能記 ${maxCount} 個。請先刪掉 ${count - maxCount} 個，再還原。`,
     formatOfferingLimit: (guideTitle: string, count: number, maxCount: number) =>
       `「${guideTitle}」合起來會有 ${count} 樣，最多只能加 ${maxCount} 樣。請先刪掉 ${count - maxCount} 樣，再還原。`,
+    exportAgain: '再匯出一次',
+    chooseAgain: '重新選檔案',
     nothingChanged: '手機裡的資料都沒有動。',
   },
   {
@@ -56,6 +58,8 @@ export const backupProblemStrings = defineTranslations(
       `There would be ${count}, and the limit is ${maxCount}. Delete ${count - maxCount}, then restore again.`,
     formatOfferingLimit: (guideTitle, count, maxCount) =>
       `“${guideTitle}” would have ${count}, and the limit is ${maxCount}. Delete ${count - maxCount}, then restore again.`,
+    exportAgain: 'Export again',
+    chooseAgain: 'Choose a file',
     nothingChanged: 'Nothing on this phone has changed.',
   },
 );

@@ -8,8 +8,9 @@ export const glossaryStrings = defineTranslations(
     viewLabel: '要看哪一種',
     views: { terms: '查名詞', questions: '常見問題' },
     subjectLabel: '分類',
-    allSubjects: '全部',
+    formatSubjectFilter: (subject: string) => `分類：${subject}`,
     subjects: {
+      all: '全部',
       calendar: '曆法',
       worship: '祭祀',
       offerings: '供品',
@@ -42,8 +43,9 @@ export const glossaryStrings = defineTranslations(
     viewLabel: 'Show',
     views: { terms: 'Terms A–Z', questions: 'Questions' },
     subjectLabel: 'Subject',
-    allSubjects: 'All',
+    formatSubjectFilter: (subject) => `Subject: ${subject}`,
     subjects: {
+      all: 'All',
       calendar: 'Almanac',
       worship: 'Worship',
       offerings: 'Food',

@@ -3,7 +3,7 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { countRecords, listNonEmptyStores } from './backupSummary';
+import { countRecords, hasRecords } from './backupSummary';
 import { RecordCountList } from './RecordCountList';
 import { TransferDrawing } from './TransferDrawing';
 import { backupStrings } from '../../i18n/strings/backup';
@@ -16,6 +16,7 @@ import { RoundBadge } from '../../ui/RoundBadge';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Text } from '../../ui/Text';
 import { useStrings } from '../../ui/useLanguage';
+import { useTheme } from '../../ui/useTheme';
 
 interface BackupOverviewProps {
   isBusy: boolean;
@@ -25,6 +26,7 @@ interface BackupOverviewProps {
 
 export function BackupOverview({ isBusy, onExport, onImport }: BackupOverviewProps): ReactNode {
   const strings = useStrings(backupStrings);
+  const { isLargeText } = useTheme();
   const recordCounts = countRecords(useUserData());
   // An unread store looks empty, so an export would omit its records and a merge duplicate them.
   const hasUnreadStore = usePersistentStores((statuses) =>
@@ -35,8 +37,8 @@ export function BackupOverview({ isBusy, onExport, onImport }: BackupOverviewPro
   return (
     <>
       <Card tone="primary" style={styles.card}>
-        <TransferDrawing />
-        <View>
+        {!isLargeText && <TransferDrawing />}
+        <View style={styles.texts}>
           <Text variant="sectionTitle" color="onPrimary" role="heading" isCentered>
             {strings.headline}
           </Text>
@@ -69,7 +71,7 @@ export function BackupOverview({ isBusy, onExport, onImport }: BackupOverviewPro
         ))}
       </ListCard>
       <SectionTitle text={strings.localDataTitle} />
-      {listNonEmptyStores(recordCounts).length > 0 ? (
+      {hasRecords(recordCounts) ? (
         <RecordCountList recordCounts={recordCounts} />
       ) : (
         <Note text={strings.noLocalData} />
@@ -83,5 +85,6 @@ export function BackupOverview({ isBusy, onExport, onImport }: BackupOverviewPro
 
 const styles = StyleSheet.create({
   card: { gap: 12 },
+  texts: { gap: 4, marginBottom: 4 },
   step: { flexDirection: 'row', alignItems: 'flex-start', gap: 12, paddingVertical: 12 },
 });

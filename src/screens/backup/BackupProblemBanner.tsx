@@ -11,6 +11,12 @@ import { MAX_CUSTOM_OFFERINGS_PER_GUIDE } from '../../store/offerings';
 import { Banner } from '../../ui/Banner';
 import { useLanguage } from '../../ui/useLanguage';
 
+interface BackupProblemBannerProps {
+  problem: BackupProblem;
+  onExport: () => void;
+  onImport: () => void;
+}
+
 function formatMessage(problem: BackupProblem, language: Language): string {
   const strings = backupProblemStrings[language];
   switch (problem.cause) {
@@ -28,7 +34,8 @@ function formatMessage(problem: BackupProblem, language: Language): string {
   }
 }
 
-export function BackupProblemBanner({ problem }: { problem: BackupProblem }): ReactNode {
+export function BackupProblemBanner(props: BackupProblemBannerProps): ReactNode {
+  const { problem, onExport, onImport } = props;
   const language = useLanguage();
   const strings = backupProblemStrings[language];
   return (
@@ -36,6 +43,11 @@ export function BackupProblemBanner({ problem }: { problem: BackupProblem }): Re
       icon={TriangleAlert}
       title={strings.titles[problem.cause]}
       message={`${formatMessage(problem, language)}\n${strings.nothingChanged}`}
+      action={
+        problem.cause === 'export-failed'
+          ? { label: strings.exportAgain, onPress: onExport }
+          : { label: strings.chooseAgain, onPress: onImport }
+      }
     />
   );
 }

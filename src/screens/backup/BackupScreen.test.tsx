@@ -188,6 +188,16 @@ test.each([
   expect(getUserItems(services)).toEqual(createStoredItems(SAMPLE_USER_DATA));
 });
 
+test('after a rejected file, the banner opens the picker again', async () => {
+  const services = await openBackup();
+  await pickFile(services, createPickedFile('買水果'));
+  services.backupFiles.pickedFile = createPickedFile(SAMPLE_TEXT);
+
+  await press('重新選檔案');
+
+  expect(screen.getByRole('heading', { name: '2027年1月20日的備份' })).toBeOnTheScreen();
+});
+
 test('restoring enabled rules asks for the notification permission', async () => {
   const services = await openBackup();
   await pickFile(services);

@@ -2,12 +2,14 @@ import type { ReactNode } from 'react';
 
 import { BackupOverview } from './BackupOverview';
 import { BackupProblemBanner } from './BackupProblemBanner';
+import { hasRecords } from './backupSummary';
 import { ExportNotice } from './ExportNotice';
 import { ImportPreview } from './ImportPreview';
 import { ImportResult } from './ImportResult';
 import { useBackupFlow } from './useBackupFlow';
 import { backupStrings } from '../../i18n/strings/backup';
 import type { StackScreenProps } from '../../navigation/routes';
+import { Button } from '../../ui/Button';
 import { StackHeader } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { ScrollBody } from '../../ui/ScrollBody';
@@ -19,21 +21,20 @@ export function BackupScreen({ navigation }: StackScreenProps<'Backup'>): ReactN
 
   function renderContent(): ReactNode {
     if (state.status === 'previewing') {
-      return (
-        <ImportPreview
-          pendingImport={state}
-          isBusy={isBusy}
-          onConfirm={() => confirmImport(state.backup)}
-          onCancel={cancelImport}
-        />
-      );
+      return <ImportPreview pendingImport={state} onCancel={cancelImport} />;
     }
     if (state.status === 'imported') {
       return <ImportResult changeCounts={state.changeCounts} onDone={() => navigation.goBack()} />;
     }
     return (
       <>
-        {!isBusy && state.status === 'failed' && <BackupProblemBanner problem={state.problem} />}
+        {!isBusy && state.status === 'failed' && (
+          <BackupProblemBanner
+            problem={state.problem}
+            onExport={exportBackup}
+            onImport={pickBackup}
+          />
+        )}
         {!isBusy && state.status === 'exported' && <ExportNotice fileName={state.fileName} />}
         <BackupOverview isBusy={isBusy} onExport={exportBackup} onImport={pickBackup} />
       </>
@@ -41,7 +42,19 @@ export function BackupScreen({ navigation }: StackScreenProps<'Backup'>): ReactN
   }
 
   return (
-    <Screen header={<StackHeader title={strings.title} />}>
+    <Screen
+      header={<StackHeader title={strings.title} />}
+      footer={
+        state.status === 'previewing' &&
+        hasRecords(state.changeCounts) && (
+          <Button
+            label={strings.confirmImport}
+            disabled={isBusy}
+            onPress={() => confirmImport(state.backup)}
+          />
+        )
+      }
+    >
       <ScrollBody scrollResetKey={isBusy ? 'busy' : state.status}>{renderContent()}</ScrollBody>
     </Screen>
   );

@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { countRecords, listNonEmptyStores } from './backupSummary';
+import { countRecords, hasRecords, listNonEmptyStores } from './backupSummary';
 import { ImportPreviewRow } from './ImportPreviewRow';
 import type { PendingImport } from './useBackupFlow';
 import { dateFormats } from '../../i18n/dates/dateFormats';
@@ -17,15 +17,12 @@ import { useStrings } from '../../ui/useLanguage';
 
 interface ImportPreviewProps {
   pendingImport: PendingImport;
-  isBusy: boolean;
-  onConfirm: () => void;
   onCancel: () => void;
 }
 
 const MAX_LISTED_NAME_COUNT = 5;
 
-export function ImportPreview(props: ImportPreviewProps): ReactNode {
-  const { pendingImport, isBusy, onConfirm, onCancel } = props;
+export function ImportPreview({ pendingImport, onCancel }: ImportPreviewProps): ReactNode {
   const { backup, changes, changeCounts } = pendingImport;
   const strings = useStrings(backupStrings);
   const { joinItems } = useStrings(commonStrings);
@@ -34,7 +31,7 @@ export function ImportPreview(props: ImportPreviewProps): ReactNode {
 
   const fileCounts = countRecords(backup.userData);
   const storeNames = listNonEmptyStores(fileCounts, changeCounts);
-  const hasChanges = listNonEmptyStores(changeCounts).length > 0;
+  const hasChanges = hasRecords(changeCounts);
   const names = Object.values(changes.familyDates).map(({ name }) => name);
   const nameList =
     joinItems(names.slice(0, MAX_LISTED_NAME_COUNT)) +
@@ -69,12 +66,7 @@ export function ImportPreview(props: ImportPreviewProps): ReactNode {
           ))}
         </ListCard>
       )}
-      {hasChanges && (
-        <>
-          <Button label={strings.confirmImport} disabled={isBusy} onPress={onConfirm} />
-          <Button variant="outlined" label={strings.cancel} disabled={isBusy} onPress={onCancel} />
-        </>
-      )}
+      {hasChanges && <Button variant="outlined" label={strings.cancel} onPress={onCancel} />}
     </>
   );
 }

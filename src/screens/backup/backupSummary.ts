@@ -40,3 +40,7 @@ export function countChanges(local: UserData, changes: UserDataChanges): RecordC
 export function listNonEmptyStores(...counts: RecordCounts[]): StoreName[] {
   return STORE_NAMES.filter((name) => counts.some((count) => count[name] > 0));
 }
+
+export function hasRecords(counts: RecordCounts): boolean {
+  return listNonEmptyStores(counts).length > 0;
+}

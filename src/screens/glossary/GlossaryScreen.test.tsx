@@ -4,8 +4,8 @@ import { press, renderApp, typeText } from '../../../test/support/renderApp';
 
 const SEARCH_LABEL = '搜尋名詞和問題';
 
-async function openGlossary() {
-  await renderApp();
+async function openGlossary(options) {
+  await renderApp(options);
   await press('拜拜', 'tab');
   await press('名詞解釋');
 }
@@ -17,6 +17,16 @@ test('a subject lists only its own terms', async () => {
 
   expect(screen.getByRole('button', { name: '三娘煞，婚嫁避開' })).toBeOnTheScreen();
   expect(screen.queryByRole('heading', { name: '曆法' })).toBeNull();
+});
+
+test('in large text the subjects open from a button, and close on a choice', async () => {
+  await openGlossary({ fontScale: 1.5 });
+  await press('分類：全部');
+
+  await press('金紙', 'radio');
+
+  expect(screen.getByRole('button', { name: '分類：金紙' })).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: '婚嫁' })).toBeNull();
 });
 
 test('the list renders only its first rows', async () => {

@@ -70,7 +70,7 @@ export function GlossaryScreen(): ReactNode {
       }
     >
       <ListBody
-        scrollResetKey={query}
+        scrollResetKey={`${subjectFilter}/${query}`}
         header={
           !matches && (
             <>

@@ -1,12 +1,15 @@
-import type { ReactNode } from 'react';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { SubjectFilter } from './glossarySections';
 import { SUBJECTS } from '../../content/termSubjects';
 import { glossaryStrings } from '../../i18n/strings/glossary';
 import { RADIUS } from '../../theme/metrics';
+import { Button } from '../../ui/Button';
 import { Pressable } from '../../ui/Pressable';
 import { Text } from '../../ui/Text';
+import { useContentWidth } from '../../ui/useContentWidth';
 import { useStrings } from '../../ui/useLanguage';
 import { useTheme } from '../../ui/useTheme';
 
@@ -16,14 +19,30 @@ interface SubjectPickerProps {
 }
 
 const SUBJECT_FILTERS: SubjectFilter[] = ['all', ...SUBJECTS];
+const MAX_COLUMN_COUNT = 4;
+const GAP = 8;
 
+/** In large text the choices would push the list off the screen, so they open from a button. */
 export function SubjectPicker({ value, onChange }: SubjectPickerProps): ReactNode {
   const strings = useStrings(glossaryStrings);
-  const { colors, borderWidth } = useTheme();
+  const { colors, borderWidth, isLargeText } = useTheme();
+  const minWidth = Math.floor((useContentWidth() + GAP) / MAX_COLUMN_COUNT) - GAP;
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  if (isLargeText && !isExpanded) {
+    return (
+      <Button
+        variant="outlined"
+        label={strings.formatSubjectFilter(strings.subjects[value])}
+        icon={ChevronDown}
+        onPress={() => setIsExpanded(true)}
+      />
+    );
+  }
   return (
     <View role="radiogroup" aria-label={strings.subjectLabel} style={styles.grid}>
       {SUBJECT_FILTERS.map((filter) => {
-        const label = filter === 'all' ? strings.allSubjects : strings.subjects[filter];
+        const label = strings.subjects[filter];
         const isSelected = filter === value;
         return (
           <Pressable
@@ -31,10 +50,13 @@ export function SubjectPicker({ value, onChange }: SubjectPickerProps): ReactNod
             role="radio"
             label={label}
             aria-checked={isSelected}
-            onPress={() => onChange(filter)}
+            onPress={() => {
+              onChange(filter);
+              setIsExpanded(false);
+            }}
             style={[
               styles.chip,
-              { borderWidth, borderColor: isSelected ? colors.text : colors.border },
+              { minWidth, borderWidth, borderColor: isSelected ? colors.text : colors.border },
               { backgroundColor: isSelected ? colors.text : colors.surface },
             ]}
           >
@@ -49,7 +71,6 @@ export function SubjectPicker({ value, onChange }: SubjectPickerProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  // Four to a row, and fewer when a label is wider than that.
-  chip: { flexGrow: 1, minWidth: '22%', paddingHorizontal: 4, borderRadius: RADIUS.chip },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
+  chip: { flexGrow: 1, paddingHorizontal: 4, borderRadius: RADIUS.chip },
 });
