@@ -4,7 +4,7 @@ export const glossaryStrings = defineTranslations(
   {
     title: '名詞解釋',
     searchLabel: '搜尋名詞和問題',
-    searchPlaceholder: '安床、擲筊、水果…',
+    searchPlaceholder: '安床、水果…',
     viewLabel: '要看哪一種',
     views: { terms: '查名詞', questions: '常見問題' },
     subjectLabel: '分類',
