@@ -4,7 +4,7 @@ export const backupStrings = defineTranslations(
   {
     title: '備份與換手機',
     headline: '家裡的日子，帶著走',
-    introduction: '全部存成一個檔案，不用帳號。',
+    introduction: '存成一個檔案，不用帳號。',
     exportBackup: '匯出備份檔',
     importBackup: '從備份檔還原',
     stepsTitle: '換手機這樣做',
@@ -16,7 +16,8 @@ export const backupStrings = defineTranslations(
     localDataTitle: '這支手機裡有',
     noLocalData: '還沒有自己的資料。記下家人的日子或設好提醒以後，再來備份。',
     privacy: '備份檔沒有加密，裡面有家人的名字和生日，請只傳給信任的人。',
-    unavailable:
+    unavailableTitle: '暫時不能備份或還原',
+    unavailableMessage:
       '這支手機的資料還沒讀出來，現在備份會不完整，還原也可能重複。請先照上面的說明處理。',
     formatExportNotice: (fileName: string) => `請到您選的地方看一下，有沒有這個檔案：\n${fileName}`,
     storeNames: {
@@ -65,7 +66,8 @@ export const backupStrings = defineTranslations(
     noLocalData: 'Nothing of your own yet. Come back once you have a family date or a reminder.',
     privacy:
       'The file is not encrypted, and holds your family’s names and birthdays. Send it only to people you trust.',
-    unavailable:
+    unavailableTitle: 'Not possible just now',
+    unavailableMessage:
       'Until this phone’s data can be read, a backup would be incomplete and a restore could add duplicates. Please follow the message above first.',
     formatExportNotice: (fileName) =>
       `Check that this file arrived where you sent it:\n${fileName}`,

@@ -8,7 +8,6 @@ import { RecordCountList } from './RecordCountList';
 import { TransferDrawing } from './TransferDrawing';
 import { backupStrings } from '../../i18n/strings/backup';
 import { useUserData } from '../../store/backup/useUserData';
-import { usePersistentStores } from '../../store/usePersistentStores';
 import { Button } from '../../ui/Button';
 import { Card, ListCard } from '../../ui/Card';
 import { Note } from '../../ui/Note';
@@ -28,11 +27,6 @@ export function BackupOverview({ isBusy, onExport, onImport }: BackupOverviewPro
   const strings = useStrings(backupStrings);
   const { isLargeText } = useTheme();
   const recordCounts = countRecords(useUserData());
-  // An unread store looks empty, so an export would omit its records and a merge duplicate them.
-  const hasUnreadStore = usePersistentStores((statuses) =>
-    statuses.some(({ problem }) => problem === 'read-failed' || problem === 'newer-version'),
-  );
-  if (hasUnreadStore) return <Note text={strings.unavailable} />;
 
   return (
     <>

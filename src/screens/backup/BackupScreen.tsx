@@ -1,3 +1,4 @@
+import FileLock from 'lucide-react-native/icons/file-lock';
 import type { ReactNode } from 'react';
 
 import { BackupOverview } from './BackupOverview';
@@ -9,7 +10,9 @@ import { ImportResult } from './ImportResult';
 import { useBackupFlow } from './useBackupFlow';
 import { backupStrings } from '../../i18n/strings/backup';
 import type { StackScreenProps } from '../../navigation/routes';
+import { usePersistentStores } from '../../store/usePersistentStores';
 import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
 import { StackHeader } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { ScrollBody } from '../../ui/ScrollBody';
@@ -18,8 +21,22 @@ import { useStrings } from '../../ui/useLanguage';
 export function BackupScreen({ navigation }: StackScreenProps<'Backup'>): ReactNode {
   const strings = useStrings(backupStrings);
   const { state, isBusy, exportBackup, pickBackup, confirmImport, cancelImport } = useBackupFlow();
+  // An unread store looks empty, so an export would omit its records and a merge duplicate them.
+  const hasUnreadStore = usePersistentStores((statuses) =>
+    statuses.some(({ problem }) => problem === 'read-failed' || problem === 'newer-version'),
+  );
 
   function renderContent(): ReactNode {
+    if (hasUnreadStore) {
+      return (
+        <EmptyState
+          icon={FileLock}
+          title={strings.unavailableTitle}
+          message={strings.unavailableMessage}
+          action={{ label: strings.acknowledge, onPress: () => navigation.goBack() }}
+        />
+      );
+    }
     if (state.status === 'previewing') {
       return <ImportPreview pendingImport={state} onCancel={cancelImport} />;
     }

@@ -19,14 +19,14 @@ interface SubjectPickerProps {
 }
 
 const SUBJECT_FILTERS: SubjectFilter[] = ['all', ...SUBJECTS];
-const MAX_COLUMN_COUNT = 4;
 const GAP = 8;
 
 /** In large text the choices would push the list off the screen, so they open from a button. */
 export function SubjectPicker({ value, onChange }: SubjectPickerProps): ReactNode {
   const strings = useStrings(glossaryStrings);
   const { colors, borderWidth, isLargeText } = useTheme();
-  const minWidth = Math.floor((useContentWidth() + GAP) / MAX_COLUMN_COUNT) - GAP;
+  const maxColumnCount = isLargeText ? 3 : 4;
+  const minWidth = Math.floor((useContentWidth() + GAP) / maxColumnCount) - GAP;
   const [isExpanded, setIsExpanded] = useState(false);
 
   if (isLargeText && !isExpanded) {

@@ -2,8 +2,8 @@ import * as fc from 'fast-check';
 
 import { mergeUserData } from './mergeUserData';
 import { STORE_FORMATS, STORE_NAMES } from './userData';
-import { PROPERTY_OPTIONS } from '../../../test/support/arbitraries';
 import { createUserData, GRANDMOTHER_BIRTHDAY } from '../../../test/fakes/sampleUserData';
+import { PROPERTY_OPTIONS } from '../../../test/support/arbitraries';
 import { getOfferingKey } from '../offerings';
 
 // The value pools are small, so that records often match by id or by content.
