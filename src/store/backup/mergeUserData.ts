@@ -1,6 +1,10 @@
 import type { UserData, UserDataChanges } from './userData';
 import type { FamilyDate } from '../../domain/reminders/familyDate';
-import { getDefaultTiming, type ReminderRule } from '../../domain/reminders/reminderRule';
+import {
+  getDefaultTiming,
+  isEventRule,
+  type ReminderRule,
+} from '../../domain/reminders/reminderRule';
 import { normalizeSearchText } from '../../domain/textSearch';
 import { getOfferingKey, type CustomOffering } from '../offerings';
 import { SETTINGS_FORMAT, type Settings } from '../settings';
@@ -10,17 +14,6 @@ interface Matches<Item> {
   additions: Item[];
   /** The local id of each imported record that matches only by content, by its imported id. */
   localIds: Map<string, string>;
-}
-
-const EVENT_RULE_TYPES: ReminderRule['type'][] = [
-  'first15',
-  'feastDay',
-  'deityBirthday',
-  'festival',
-];
-
-function isEventRule(rule: ReminderRule): boolean {
-  return EVENT_RULE_TYPES.includes(rule.type);
 }
 
 function getFamilyDateContent(familyDate: FamilyDate): string {
