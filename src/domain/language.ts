@@ -1,4 +1,6 @@
-export type Language = 'zh-TW' | 'en';
+export const LANGUAGES = ['zh-TW', 'en'] as const;
+
+export type Language = (typeof LANGUAGES)[number];
 
 export type LanguagePreference = Language | 'system';
 

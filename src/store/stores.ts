@@ -52,3 +52,8 @@ export function createStores(services: Services): Stores {
     },
   };
 }
+
+/** Reads or saves every persistent store that needs it. Resolves when all have ended. */
+export async function synchronizeStores({ persistent }: Stores): Promise<void> {
+  await Promise.all(Object.values(persistent).map((store) => store.getState().synchronize()));
+}

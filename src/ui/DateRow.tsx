@@ -12,12 +12,14 @@ import { getFontSize } from '../theme/typography';
 
 interface DateRowProps extends Omit<ComponentProps<typeof ListRow>, 'leading' | 'leadingLabel'> {
   date: IsoDate;
+  /** Sets the day number in ink on every weekday, as a death anniversary needs. */
+  isNeutral?: boolean;
 }
 
 const MAX_WEEKDAY_FONT_SIZE = 20;
 
 /** A ListRow that leads with the day of the month and the weekday. */
-export function DateRow({ date, ...rowProps }: DateRowProps): ReactNode {
+export function DateRow({ date, isNeutral = false, ...rowProps }: DateRowProps): ReactNode {
   const format = useStrings(dateFormats);
   const { textScale } = useTheme();
   const weekday = getWeekday(date);
@@ -30,7 +32,7 @@ export function DateRow({ date, ...rowProps }: DateRowProps): ReactNode {
         <View style={{ minWidth: weekdayFontSize * 2.6, alignItems: 'center' }}>
           <Text
             variant="screenTitle"
-            color={getWeekdayColorName(weekday)}
+            color={isNeutral ? 'text' : getWeekdayColorName(weekday)}
             maxFontSize={weekdayFontSize * 1.9}
             style={{ marginVertical: -4 }}
           >

@@ -29,7 +29,7 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
       <View
         style={[
           styles.fill,
-          { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+          { paddingTop: insets.top },
           { paddingBottom: footer ? 0 : paddingBottom, backgroundColor: colors.background },
         ]}
       >

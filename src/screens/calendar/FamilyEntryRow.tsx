@@ -24,6 +24,7 @@ export function FamilyEntryRow({ occurrence }: { occurrence: FamilyDateOccurrenc
   return (
     <DateRow
       date={date}
+      isNeutral={familyDate.kind === 'deathAnniversary'}
       title={insertWordBreaks(familyDate.name)}
       subtitle={joinFacts([formatOccasion(occurrence), format.formatLunarDate(toLunarDate(date))])}
       pill={isImminent ? { text: format.formatCountdown(daysUntil), tone: 'ink' } : undefined}

@@ -1,12 +1,16 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { getEntryKey, useCalendarEntries, type CalendarEntry } from './calendarEntries';
+import {
+  isFamilyEntry,
+  getEntryKey,
+  useCalendarEntries,
+  type CalendarEntry,
+} from './calendarEntries';
 import type { CalendarViewProps } from './calendarViewProps';
 import { EntryRow } from './EntryRow';
-import { MonthGrid } from './MonthGrid';
-import { PeriodStepper } from './PeriodStepper';
+import { DayCell } from './DayCell';
+import { MonthLegend } from './MonthLegend';
 import { SolarTermRow } from './SolarTermRow';
 import { getMonthEnd, getMonthStart } from '../../domain/calendar/isoDate';
 import { toLunarDate } from '../../domain/calendar/lunarDate';
@@ -16,7 +20,8 @@ import { dateFormats } from '../../i18n/dates/dateFormats';
 import { calendarStrings } from '../../i18n/strings/calendar';
 import { useToday } from '../../store/useDevice';
 import { Button } from '../../ui/Button';
-import { Card, ListCard } from '../../ui/Card';
+import { ListCard } from '../../ui/Card';
+import { MonthCard } from '../../ui/MonthCard';
 import { Screen } from '../../ui/Screen';
 import { ScrollBody } from '../../ui/ScrollBody';
 import { SectionTitle } from '../../ui/SectionTitle';
@@ -54,19 +59,20 @@ export function MonthView({ date, header, onSelectDate }: CalendarViewProps): Re
           testID="month-swipe"
           onSwipe={(step) => onSelectDate(clampToSupportedRange(getMonthStart(date, step)))}
         >
-          <Card style={styles.gridCard}>
-            <PeriodStepper
-              title={format.formatYearMonth(date)}
-              subtitle={format.formatLunarMonthRange(
-                toLunarDate(monthStart),
-                toLunarDate(monthEnd),
-              )}
-              previous={{ label: strings.previousMonth, date: getMonthStart(date, -1) }}
-              next={{ label: strings.nextMonth, date: getMonthStart(date, 1) }}
-              onSelectDate={onSelectDate}
-            />
-            <MonthGrid monthStart={monthStart} entries={entries} />
-          </Card>
+          <MonthCard
+            date={date}
+            subtitle={format.formatLunarMonthRange(toLunarDate(monthStart), toLunarDate(monthEnd))}
+            onChangeMonth={onSelectDate}
+            renderDay={(cellDate, width) => (
+              <DayCell
+                date={cellDate}
+                entries={entries.filter((entry) => entry.date === cellDate)}
+                width={width}
+              />
+            )}
+          >
+            <MonthLegend hasFamilyDates={entries.some(isFamilyEntry)} />
+          </MonthCard>
         </SwipeArea>
         {upcomingEntries.length > 0 && <EntryCard entries={upcomingEntries} />}
         <SectionTitle text={strings.solarTermsTitle} />
@@ -95,7 +101,3 @@ function EntryCard({ entries }: { entries: CalendarEntry[] }): ReactNode {
     </ListCard>
   );
 }
-
-const styles = StyleSheet.create({
-  gridCard: { paddingHorizontal: 0, paddingVertical: 8 },
-});

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { getEntryKey, useCalendarEntries } from './calendarEntries';
 import type { CalendarViewProps } from './calendarViewProps';
 import { EntryRow } from './EntryRow';
-import { PeriodStepper } from './PeriodStepper';
+import { PeriodStepper } from '../../ui/PeriodStepper';
 import { filterEntries, groupByMonth, isSearchQuery, type EntryFilter } from './yearSections';
 import { getAnimal, getGanzhi, getYearCycleIndex } from '../../domain/calendar/ganzhi';
 import { createIsoDate, getDateParts, getMonthStart } from '../../domain/calendar/isoDate';

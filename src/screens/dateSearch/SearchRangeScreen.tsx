@@ -3,7 +3,8 @@ import { useState, type ReactNode } from 'react';
 
 import { DateEntryView } from './DateEntryView';
 import { EndpointSelector } from './EndpointSelector';
-import { RangeCalendar } from './RangeCalendar';
+import { RangeDayCell } from './RangeDayCell';
+import { MonthCard } from '../../ui/MonthCard';
 import { RangePresets } from './RangePresets';
 import { useFormUpdate } from './searchForm';
 import { findRangeError, type SearchRange } from '../../domain/almanac/searchRange';
@@ -69,12 +70,18 @@ export function SearchRangeScreen(props: StackScreenProps<'SearchRange'>): React
       <ScrollBody>
         <RangePresets range={range} onChange={changeRange} />
         <EndpointSelector range={range} endpoint={endpoint} onChange={selectEndpoint} />
-        <RangeCalendar
-          range={range}
-          displayedDate={displayedDate}
-          prompt={strings.prompts[endpoint]}
-          onDisplayDate={setDisplayedDate}
-          onSelectDate={selectDate}
+        <MonthCard
+          date={displayedDate}
+          subtitle={strings.prompts[endpoint]}
+          onChangeMonth={setDisplayedDate}
+          renderDay={(date, width) => (
+            <RangeDayCell
+              date={date}
+              range={range}
+              width={width}
+              onPress={() => selectDate(date)}
+            />
+          )}
         />
         <Button
           variant="outlined"

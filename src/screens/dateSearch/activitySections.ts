@@ -3,7 +3,7 @@ import { getTermText } from '../../content/terms';
 import { TERM_IDS_BY_SUBJECT, type Subject } from '../../content/termSubjects';
 import type { ActivityId } from '../../domain/almanac/activityIds';
 import { isSearchableActivity } from '../../domain/almanac/dateSearch';
-import type { Language } from '../../domain/language';
+import { LANGUAGES, type Language } from '../../domain/language';
 import { normalizeSearchText } from '../../domain/textSearch';
 import { glossaryStrings } from '../../i18n/strings/glossary';
 import type { ListSection } from '../../ui/ListBody';
@@ -15,8 +15,6 @@ type ActivitySection = ListSection<ActivityId>;
 const ACTIVITY_SUBJECTS: readonly Subject[] = [
   'marriage', 'business', 'worship', 'dailyLife', 'building', 'farming', 'funerals',
 ];
-
-const LANGUAGES: readonly Language[] = ['zh-TW', 'en'];
 
 /** Returns the activities that are ever favourable, by subject. */
 export function listActivitySections(language: Language): ActivitySection[] {

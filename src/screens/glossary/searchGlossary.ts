@@ -1,7 +1,7 @@
 import { getQuestionText, QUESTION_IDS, type QuestionId } from '../../content/questions';
 import { getTermText } from '../../content/terms';
 import { TERM_IDS, type TermId } from '../../domain/almanac/termIds';
-import type { Language } from '../../domain/language';
+import { LANGUAGES, type Language } from '../../domain/language';
 import { normalizeSearchText } from '../../domain/textSearch';
 
 export interface GlossaryMatches {
@@ -25,8 +25,6 @@ interface SearchIndex {
   terms: IndexEntry<TermId>[];
   questions: IndexEntry<QuestionId>[];
 }
-
-const LANGUAGES: Language[] = ['zh-TW', 'en'];
 
 /** From the closest match to no match. */
 const RANKS = { wholeTitle: 0, wholeGloss: 1, titleStart: 2, title: 3, gloss: 4, body: 5, none: 6 };
