@@ -7,7 +7,7 @@ import { RecoveryScreen } from './screens/recovery/RecoveryScreen';
 import type { Services } from './services/services';
 import { AppContext, useServices, useStores } from './store/appContext';
 import { startDeviceUpdates } from './store/deviceStore';
-import { createStores } from './store/stores';
+import { createStores, synchronizeStores } from './store/stores';
 import { usePersistentStores } from './store/usePersistentStores';
 import { startNotificationSync } from './sync/notificationSync';
 import { startWidgetSync } from './sync/widgetSync';
@@ -58,9 +58,7 @@ export function App({ services }: { services: Services }): ReactNode {
   const [context] = useState(() => ({ services, stores: createStores(services) }));
 
   useEffect(() => {
-    for (const store of Object.values(context.stores.persistent)) {
-      void store.getState().synchronize();
-    }
+    void synchronizeStores(context.stores);
     return startDeviceUpdates(context.stores.device, context.services);
   }, [context]);
 

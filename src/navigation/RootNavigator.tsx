@@ -11,6 +11,7 @@ import type { StackParamList } from './routes';
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import { TabNavigator } from './TabNavigator';
 import { useNotificationTaps } from './useNotificationTaps';
+import { useWidgetTaps } from './useWidgetTaps';
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { BackupScreen } from '../screens/backup/BackupScreen';
 import { SearchActivityScreen } from '../screens/dateSearch/SearchActivityScreen';
@@ -41,6 +42,7 @@ export function RootNavigator(): ReactNode {
   const { crashReporter, sheets } = useServices();
   const navigationRef = useNavigationContainerRef<StackParamList>();
   useNotificationTaps(navigationRef);
+  useWidgetTaps(navigationRef);
   const { colors, colorScheme } = useTheme();
   const navigationTheme = useMemo<Theme>(
     () => ({

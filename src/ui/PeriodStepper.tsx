@@ -3,13 +3,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { useContentWidth } from './useContentWidth';
 import type { IsoDate } from '../domain/calendar/isoDate';
 import { isSupportedDate } from '../domain/calendar/supportedRange';
 import { MIN_TARGET_SIZE } from '../theme/metrics';
 import { getLineFittingFontSize } from '../theme/typography';
-import { IconButton } from './IconButton';
-import { Text } from './Text';
-import { useContentWidth } from './useContentWidth';
 
 interface PeriodStep {
   label: string;

@@ -6,6 +6,7 @@ import type { RecordCounts } from './backupSummary';
 import { RecordCountList } from './RecordCountList';
 import { backupStrings } from '../../i18n/strings/backup';
 import { useStores } from '../../store/appContext';
+import { synchronizeStores } from '../../store/stores';
 import { usePersistentStores } from '../../store/usePersistentStores';
 import { EmptyState } from '../../ui/EmptyState';
 import { NotificationPermissionBanner } from '../../ui/NotificationPermissionBanner';
@@ -20,15 +21,11 @@ interface ImportResultProps {
 
 export function ImportResult({ changeCounts, onDone }: ImportResultProps): ReactNode {
   const strings = useStrings(backupStrings);
-  const { persistent } = useStores();
+  const stores = useStores();
   const hasUnsavedStore = usePersistentStores((statuses) =>
     statuses.some(({ problem }) => problem === 'save-failed'),
   );
   useAnnouncement(hasUnsavedStore ? strings.unsavedTitle : strings.importedTitle);
-
-  function saveAllStores(): void {
-    for (const store of Object.values(persistent)) void store.getState().synchronize();
-  }
 
   if (hasUnsavedStore) {
     return (
@@ -36,7 +33,7 @@ export function ImportResult({ changeCounts, onDone }: ImportResultProps): React
         icon={SaveOff}
         title={strings.unsavedTitle}
         message={strings.unsavedMessage}
-        action={{ label: strings.saveAll, onPress: saveAllStores }}
+        action={{ label: strings.saveAll, onPress: () => synchronizeStores(stores) }}
       />
     );
   }

@@ -8,8 +8,8 @@ import {
   type CalendarEntry,
 } from './calendarEntries';
 import type { CalendarViewProps } from './calendarViewProps';
-import { EntryRow } from './EntryRow';
 import { DayCell } from './DayCell';
+import { EntryRow } from './EntryRow';
 import { MonthLegend } from './MonthLegend';
 import { SolarTermRow } from './SolarTermRow';
 import { getMonthEnd, getMonthStart } from '../../domain/calendar/isoDate';
