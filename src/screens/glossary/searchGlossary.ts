@@ -1,7 +1,7 @@
 import { getQuestionText, QUESTION_IDS, type QuestionId } from '../../content/questions';
 import { getTermText } from '../../content/terms';
 import { TERM_IDS, type TermId } from '../../domain/almanac/termIds';
-import { LANGUAGES, type Language } from '../../domain/language';
+import { LANGUAGES } from '../../domain/language';
 import { normalizeSearchText } from '../../domain/textSearch';
 
 export interface GlossaryMatches {
