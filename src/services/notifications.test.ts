@@ -14,9 +14,21 @@ import { Platform } from 'react-native';
 
 import { createNativeNotifications } from './notifications';
 
-// The preset's native mocks look like Expo Go, where the library warns on import.
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
-jest.mock('expo-notifications');
+// Automocking would load native modules that the Android preset lacks.
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { NONE: 2, HIGH: 6 },
+  SchedulableTriggerInputTypes: { CALENDAR: 'calendar', DATE: 'date' },
+  addNotificationResponseReceivedListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getExactAlarmPermissionsAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
 
 const REQUEST = {
   id: 'id',
