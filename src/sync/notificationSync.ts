@@ -44,7 +44,8 @@ export function startNotificationSync(stores: Stores, services: Services): () =>
       try {
         isIndexReliable = await syncNotifications(stores, services, isIndexReliable);
         notificationStatus.setState({ hasFailed: false });
-      } catch {
+      } catch (error) {
+        services.crashReporter.captureException(error);
         isIndexReliable = false;
         notificationStatus.setState({ hasFailed: true });
       }
