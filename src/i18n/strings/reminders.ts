@@ -7,7 +7,7 @@ export const reminderStrings = defineTranslations(
     edit: '修改',
     allEvents: {
       first15: '初一、十五',
-      feastDay: '作牙（初二、十六）',
+      feastDay: '初二、十六作牙',
       deityBirthday: '所有神明的紀念日',
       festival: '所有節日',
     },
@@ -17,7 +17,7 @@ export const reminderStrings = defineTranslations(
       deityBirthday: '主要神明的紀念日',
       festival: '重要節日',
     },
-    formatNextReminder: (dateText: string) => `下次提醒：${dateText}`,
+    formatNextReminder: (dateText: string) => `下次：${dateText}`,
     ruleIsOff: '已關掉，不會提醒',
     noNextReminder: '查不到下一次的日子',
     eventSection: '拜拜的提醒',

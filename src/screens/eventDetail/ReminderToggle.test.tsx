@@ -66,5 +66,5 @@ test('an event can have a second rule', async () => {
 test('names a broader rule that covers the event', async () => {
   await openWeiya([createRule({ type: 'feastDay' })]);
 
-  expect(screen.getByText('「作牙（初二、十六）」的提醒已經包含這一天。')).toBeOnTheScreen();
+  expect(screen.getByText('「初二、十六作牙」的提醒已經包含這一天。')).toBeOnTheScreen();
 });

@@ -26,7 +26,7 @@ describe('the list', () => {
     await openReminders({ rules: [createRule()] });
 
     expect(screen.getByText('前 1 天・早上8:00')).toBeOnTheScreen();
-    expect(screen.getByText('下次提醒：1月21日 週四')).toBeOnTheScreen();
+    expect(screen.getByText('下次：1月21日 週四')).toBeOnTheScreen();
   });
 
   test('moves to the following date once a reminder has fired', async () => {
@@ -35,7 +35,7 @@ describe('the list', () => {
     await act(() => clock.advanceTo('2027-01-21T08:00+08:00'));
     await waitForSync();
 
-    expect(screen.getByText('下次提醒：2月5日 週五')).toBeOnTheScreen();
+    expect(screen.getByText('下次：2月5日 週五')).toBeOnTheScreen();
   });
 
   test('switching a rule off cancels its notifications', async () => {
@@ -52,7 +52,7 @@ describe('the list', () => {
     await openReminders({ familyDates: [birthday], rules: [createFamilyRule(birthday)] });
 
     expect(getSwitch('阿嬤')).toBeChecked();
-    expect(screen.getByText('下次提醒：9月14日 週二')).toBeOnTheScreen();
+    expect(screen.getByText('下次：9月14日 週二')).toBeOnTheScreen();
   });
 
   test('omits rules whose target no longer exists', async () => {
