@@ -16,6 +16,8 @@ const TRANSFORMED_PACKAGES = [
   'arkregex',
   '@ark',
   '@sentry',
+  // fontkit and its dependencies
+  ...['fontkit', 'brotli', 'dfa', 'restructure', 'unicode-', 'tiny-inflate'],
   'fast-check',
   'pure-rand',
 ];

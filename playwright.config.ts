@@ -1,19 +1,9 @@
-import { execFileSync } from 'node:child_process';
-
 import { defineConfig } from '@playwright/test';
 
+import { findChromium } from './scripts/findChromium';
 import { LAYOUT_VARIANTS } from './test/layout/variants';
 
 const PORT = Number(process.env.PREVIEW_PORT ?? 8099);
-
-function findChromium(): string {
-  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
-  try {
-    return execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  } catch {
-    throw new Error('chromium is not on PATH; install it or set CHROMIUM_PATH');
-  }
-}
 
 export default defineConfig({
   testDir: 'test/layout',

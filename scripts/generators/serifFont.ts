@@ -22,8 +22,8 @@ function readContentTitles(path: string): string[] {
   return titles;
 }
 
-/** Subsets the font to ASCII, the stems and branches, all interface strings and content titles. */
-export async function generateSerifFont(): Promise<GeneratedFile> {
+/** Returns ASCII, the stems and branches, all interface strings and all content titles. */
+export function readSerifText(): string {
   const interfacePaths = globSync('src/i18n/**/*.ts', { exclude: ['**/*.test.ts'] });
   const texts = [
     PRINTABLE_ASCII,
@@ -32,10 +32,15 @@ export async function generateSerifFont(): Promise<GeneratedFile> {
     ...interfacePaths.map((path) => readFileSync(path, 'utf8')),
     ...globSync('src/content/{zh-TW,en,guides}/*.json').flatMap(readContentTitles),
   ];
+  // The font's curly quotes are full-width. Without them, English falls back to the system's.
+  return texts.join('').replace(/[‘’“”]/g, '');
+}
+
+export async function generateSerifFont(): Promise<GeneratedFile> {
   return {
     // Android names an embedded font by its file and iOS by its PostScript name; the two match.
     path: 'assets/fonts/NotoSerifTC-Bold.ttf',
-    content: await subsetFont(readFileSync(SOURCE_FONT_PATH), texts.join(''), {
+    content: await subsetFont(readFileSync(SOURCE_FONT_PATH), readSerifText(), {
       targetFormat: 'truetype',
     }),
   };

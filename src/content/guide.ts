@@ -79,6 +79,8 @@ export interface Offering {
 export interface Guide {
   id: string;
   occasion: GuideOccasion;
+  /** True when the rite, and so its prayer, belongs only to the dates of its events. */
+  hasFixedDate?: boolean;
   /** One Chinese character. */
   seal: string;
   title: LocalizedText;

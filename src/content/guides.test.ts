@@ -27,6 +27,7 @@ const tableRow = tableItem.array().atLeastLength(1).atMostLength(4);
 const guideSchema = type({
   id: identifier,
   occasion: type.enumerated(...GUIDE_OCCASIONS),
+  'hasFixedDate?': 'true',
   seal: chineseText.exactlyLength(1),
   title: text,
   summary: text,

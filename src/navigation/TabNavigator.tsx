@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
 import type { TabParamList } from './routes';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import { TabBar } from './TabBar';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { DateSearchScreen } from '../screens/dateSearch/DateSearchScreen';
@@ -15,6 +16,9 @@ export function TabNavigator(): ReactNode {
   return (
     <Tab.Navigator
       backBehavior="history"
+      screenLayout={({ children }) => (
+        <ScreenErrorBoundary presentation="root">{children}</ScreenErrorBoundary>
+      )}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >

@@ -17,6 +17,8 @@ const LIGHT = {
   dividerOnPrimary: '#FFF8EC40',
   secondary: '#F6D68A',
   onSecondary: '#4A0F0A',
+  switchTrackOn: '#A3211A',
+  switchTrackOff: '#85786B',
 };
 
 export type Colors = typeof LIGHT;
@@ -36,6 +38,7 @@ const DARK: Colors = {
   accent: '#FFA294',
   onAccent: '#2A0B07',
   primary: '#751812',
+  switchTrackOn: '#D6493D',
 };
 
 const LIGHT_HIGH_CONTRAST: Colors = {
@@ -71,6 +74,7 @@ const DARK_HIGH_CONTRAST: Colors = {
   primary: '#4F0703',
   dividerOnPrimary: '#FFF8EC',
   secondary: '#FFE3A1',
+  switchTrackOn: '#D6493D',
 };
 
 export function getColors(colorScheme: ColorScheme, isHighContrast: boolean): Colors {

@@ -5,13 +5,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useContentWidth } from './useContentWidth';
 import { useStrings } from './useLanguage';
 import { commonStrings } from '../i18n/strings/common';
 import { MIN_TARGET_SIZE } from '../theme/metrics';
+import { getFittingFontSize } from '../theme/typography';
 
 interface HeaderProps extends PropsWithChildren {
   title: string;
 }
+
+const MAX_STACK_TITLE_FONT_SIZE = 30;
 
 /** The title of a tab. `children` are its controls, which wrap below when they do not fit. */
 export function TabHeader({ title, children }: HeaderProps): ReactNode {
@@ -29,10 +33,17 @@ export function TabHeader({ title, children }: HeaderProps): ReactNode {
 export function StackHeader({ title, children }: HeaderProps): ReactNode {
   const navigation = useNavigation();
   const strings = useStrings(commonStrings);
+  const buttonCount = children ? 2 : 1;
+  const titleWidth = useContentWidth() - buttonCount * (MIN_TARGET_SIZE + 8) - 4;
   return (
     <View style={styles.row}>
       <IconButton label={strings.back} icon={ChevronLeft} onPress={() => navigation.goBack()} />
-      <Text variant="sectionTitle" role="heading" maxFontSize={30} style={styles.stackTitle}>
+      <Text
+        variant="sectionTitle"
+        role="heading"
+        maxFontSize={Math.min(getFittingFontSize(title, titleWidth), MAX_STACK_TITLE_FONT_SIZE)}
+        style={styles.stackTitle}
+      >
         {title}
       </Text>
       {children}

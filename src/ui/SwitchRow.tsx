@@ -35,9 +35,9 @@ export function SwitchRow({ title, hint, value, onChange }: SwitchRowProps): Rea
       <View aria-hidden style={styles.indicator}>
         <Switch
           value={value}
-          trackColor={{ false: colors.textSecondary, true: colors.accent }}
-          ios_backgroundColor={colors.textSecondary}
-          thumbColor={colors.surface}
+          trackColor={{ false: colors.switchTrackOff, true: colors.switchTrackOn }}
+          ios_backgroundColor={colors.switchTrackOff}
+          thumbColor={colors.onPrimary}
         />
       </View>
     </Pressable>

@@ -15,6 +15,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
 /** A placeholder cannot wrap. */
 const MAX_PLACEHOLDER_FONT_SIZE = 26;
 
+const MULTILINE_HEIGHT_EM = 9;
+
 export function TextField(props: TextFieldProps): ReactNode {
   const { label, isInvalid = false, leading, trailing, ...inputProps } = props;
   const { colors, textScale } = useTheme();
@@ -43,7 +45,11 @@ export function TextField(props: TextFieldProps): ReactNode {
         cursorColor={colors.accent}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[styles.input, { fontSize, color: colors.text }]}
+        style={[
+          styles.input,
+          { fontSize, color: colors.text },
+          inputProps.multiline && { minHeight: fontSize * MULTILINE_HEIGHT_EM },
+        ]}
       />
       {trailing}
     </View>

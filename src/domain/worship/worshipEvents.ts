@@ -1,5 +1,6 @@
 import { getRuleDay, matchesDateRule, type DateRule } from './dateRule';
 import eventRows from './events.json';
+import { getItemAt } from '../arrays';
 import type { IsoDate } from '../calendar/isoDate';
 import { iterateDates } from '../calendar/supportedRange';
 
@@ -27,6 +28,13 @@ const TIER_ORDER = { major: 0, monthly: 1, minor: 2 };
 /** JSON imports widen literal types; events.test.ts validates every row against the schema. */
 export const WORSHIP_EVENTS = eventRows as readonly WorshipEvent[];
 
+/** For each lunar month, the events that can fall in it, in tier order. */
+const CANDIDATES_BY_MONTH = Array.from({ length: 12 }, (_, monthIndex) =>
+  WORSHIP_EVENTS.filter(
+    ({ dateRule }) => !('lunarMonth' in dateRule) || dateRule.lunarMonth === monthIndex + 1,
+  ).sort((first, second) => TIER_ORDER[first.tier] - TIER_ORDER[second.tier]),
+);
+
 export function getWorshipEventById(eventId: string): WorshipEvent {
   const event = WORSHIP_EVENTS.find(({ id }) => id === eventId);
   if (!event) throw new RangeError(`eventId must be an id in events.json, received ${eventId}`);
@@ -36,10 +44,9 @@ export function getWorshipEventById(eventId: string): WorshipEvent {
 /** Returns every event on `date`: major, then monthly, then minor. */
 export function getWorshipEvents(date: IsoDate): WorshipEvent[] {
   const day = getRuleDay(date);
-  const events = WORSHIP_EVENTS.filter((event) => matchesDateRule(event.dateRule, day));
-  return events
-    .filter((event) => !events.some((other) => other.replacedEventId === event.id))
-    .sort((first, second) => TIER_ORDER[first.tier] - TIER_ORDER[second.tier]);
+  const candidates = getItemAt(CANDIDATES_BY_MONTH, day.lunarMonth - 1);
+  const events = candidates.filter((event) => matchesDateRule(event.dateRule, day));
+  return events.filter((event) => !events.some((other) => other.replacedEventId === event.id));
 }
 
 /** Returns the occurrences from `startDate` to `endDate`, both inclusive, in ascending order. */
@@ -53,10 +60,14 @@ export function listEventOccurrences(startDate: IsoDate, endDate: IsoDate): Even
 export function listEventDates(event: WorshipEvent, fromDate: IsoDate, count: number): IsoDate[] {
   const dates: IsoDate[] = [];
   for (const date of iterateDates(fromDate)) {
-    // The rule test is the fast path; getWorshipEvents also applies replacements.
-    const isMatch = matchesDateRule(event.dateRule, getRuleDay(date));
-    if (isMatch && getWorshipEvents(date).includes(event)) dates.push(date);
+    if (getWorshipEvents(date).includes(event)) dates.push(date);
     if (dates.length === count) break;
   }
   return dates;
+}
+
+/** Returns the first date on or after `fromDate` with an event that links to `guideId`, or null. */
+export function findNextGuideDate(guideId: string, fromDate: IsoDate): IsoDate | null {
+  const events = WORSHIP_EVENTS.filter((event) => event.guideIds.includes(guideId));
+  return events.flatMap((event) => listEventDates(event, fromDate, 1)).sort()[0] ?? null;
 }

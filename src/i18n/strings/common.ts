@@ -8,6 +8,7 @@ export const commonStrings = defineTranslations(
     clearText: '清除文字',
     disclaimer: '內容取自公開的曆法和民俗資料，僅供參考。各地習俗不同，請以家中與在地的做法為準。',
     save: '儲存',
+    regions: { north: '北部', central: '中部', south: '南部' },
     discardConfirmation: {
       title: '還沒儲存',
       message: '現在離開，剛才填的內容會不見。',
@@ -27,6 +28,7 @@ export const commonStrings = defineTranslations(
     disclaimer:
       'The content comes from open calendar algorithms and public folk sources, and is for reference only. Customs vary by place, so family and local practice take precedence.',
     save: 'Save',
+    regions: { north: 'North', central: 'Centre', south: 'South' },
     discardConfirmation: {
       title: 'Not saved yet',
       message: 'If you leave now, what you entered is lost.',

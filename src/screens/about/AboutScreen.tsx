@@ -31,6 +31,11 @@ export function AboutScreen({ navigation }: StackScreenProps<'About'>): ReactNod
           <Text>{strings.authorship}</Text>
           <Text>{strings.sources}</Text>
         </Card>
+        <SectionTitle text={strings.privacyTitle} />
+        <Card style={{ gap: 12 }}>
+          <Text isBold>{strings.localData}</Text>
+          <Text>{strings.crashReports}</Text>
+        </Card>
         <ListCard>
           <ValueRow name={strings.appVersion} value={appVersion} />
           <ValueRow name={strings.contentVersion} value={contentVersion} />

@@ -127,6 +127,14 @@ describe('the prayer', () => {
     ).toBeOnTheScreen();
   });
 
+  test('of a festival has the festival’s next date, not today’s', async () => {
+    await renderGuide('duanwu', '2027-01-23');
+
+    expect(
+      screen.getByText('今天是農曆五月初五端午節', { exact: false, normalizer: removeWordJoiners }),
+    ).toBeOnTheScreen();
+  });
+
   test('spells out the lunar date in English', async () => {
     await renderApp({ languageCode: 'en' });
     await press('Guides', 'tab');

@@ -3,7 +3,7 @@ import Building from 'lucide-react-native/icons/building';
 import FireExtinguisher from 'lucide-react-native/icons/fire-extinguisher';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Signpost from 'lucide-react-native/icons/signpost';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { AdviceSection } from './AdviceSection';
@@ -19,6 +19,7 @@ import { TableDiagram } from './TableDiagram';
 import { TimelineSection } from './TimelineSection';
 import type { LocalizedText } from '../../content/guide';
 import { getGuide } from '../../content/guides';
+import { findNextGuideDate } from '../../domain/worship/worshipEvents';
 import { commonStrings } from '../../i18n/strings/common';
 import { guideStrings } from '../../i18n/strings/guide';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -35,7 +36,7 @@ import { Text } from '../../ui/Text';
 import { useLanguage, useStrings } from '../../ui/useLanguage';
 
 export function GuideScreen({ navigation, route }: StackScreenProps<'Guide'>): ReactNode {
-  const { guideId, date } = route.params;
+  const { guideId } = route.params;
   const language = useLanguage();
   const strings = useStrings(guideStrings);
   const { disclaimer } = useStrings(commonStrings);
@@ -44,6 +45,11 @@ export function GuideScreen({ navigation, route }: StackScreenProps<'Guide'>): R
   const note = useStore(useStores().persistent.guideNotes, (state) => state.records[guideId]);
 
   const guide = getGuide(guideId);
+  const fixedDate = useMemo(
+    () => (guide.hasFixedDate ? findNextGuideDate(guide.id, today) : null),
+    [guide, today],
+  );
+  const date = route.params.date ?? fixedDate ?? today;
   const editNote = (): void => navigation.navigate('GuideNote', { guideId });
   const localizeTexts = (texts: LocalizedText[]): string[] => texts.map((text) => text[language]);
 
@@ -67,7 +73,7 @@ export function GuideScreen({ navigation, route }: StackScreenProps<'Guide'>): R
         <Introduction guide={guide} />
         {guideId === 'kaigong' && (
           <OpeningDaysSection
-            fromDate={date ?? today}
+            fromDate={date}
             onOpenDay={(day) =>
               navigation.popTo('Tabs', { screen: 'Today', params: { date: day } })
             }
@@ -88,7 +94,7 @@ export function GuideScreen({ navigation, route }: StackScreenProps<'Guide'>): R
           onStart={() => navigation.navigate('GuideSteps', { guideId, date })}
         />
         <PapersSection guide={guide} />
-        <PrayersSection prayers={guide.prayers} date={date ?? today} />
+        <PrayersSection prayers={guide.prayers} date={date} />
         <AdviceSection
           title={strings.taboosTitle}
           icon={Ban}

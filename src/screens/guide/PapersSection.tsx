@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PaperSetCard } from './PaperSetCard';
 import type { Guide } from '../../content/guide';
+import { commonStrings } from '../../i18n/strings/common';
 import { guideStrings } from '../../i18n/strings/guide';
 import { useSetting, useUpdateSettings } from '../../store/useSettings';
 import { Card } from '../../ui/Card';
@@ -16,6 +17,7 @@ export function PapersSection({ guide }: { guide: Guide }): ReactNode {
   const { paperSets, paperNote } = guide;
   const language = useLanguage();
   const strings = useStrings(guideStrings);
+  const { regions } = useStrings(commonStrings);
   const region = useSetting('region');
   const updateSettings = useUpdateSettings();
   const { tintStyle } = useTone('ink');
@@ -26,7 +28,7 @@ export function PapersSection({ guide }: { guide: Guide }): ReactNode {
         {paperSets.length > 0 && (
           <SegmentedControl
             label={strings.regionLabel}
-            options={strings.regions}
+            options={regions}
             value={region}
             onChange={(newRegion) => updateSettings({ region: newRegion })}
             style={styles.regions}

@@ -96,6 +96,25 @@ test('a sheet that failed can be closed', async () => {
   expect(screen.queryByText(TITLE)).not.toBeOnTheScreen();
 });
 
+test('a tab that failed is reported with its own name', async () => {
+  const { crashReporter } = await renderApp();
+  injectFailure(MonthView, 'MonthView');
+
+  await press('月曆', 'tab');
+
+  expect(crashReporter.reports).toEqual([{ error: ERROR, screenName: 'Calendar' }]);
+});
+
+test('a tab that failed leaves the other tabs usable', async () => {
+  await renderApp();
+  injectFailure(MonthView, 'MonthView');
+  await press('月曆', 'tab');
+
+  await press('設定', 'tab');
+
+  expect(screen.getByRole('heading', { name: '設定' })).toBeOnTheScreen();
+});
+
 test('a tab that failed recovers with a retry', async () => {
   await renderApp();
   const failure = injectFailure(MonthView, 'MonthView');
@@ -104,7 +123,7 @@ test('a tab that failed recovers with a retry', async () => {
 
   await press(RETRY);
 
-  expect(screen.getByRole('tab', { name: '月曆' })).toBeOnTheScreen();
+  expect(screen.getByRole('tab', { name: '月曆' })).toBeSelected();
   expect(screen.queryByText(TITLE)).not.toBeOnTheScreen();
 });
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ReminderSettings } from './ReminderSettings';
 import { SampleCard } from './SampleCard';
+import { commonStrings } from '../../i18n/strings/common';
 import { settingsStrings } from '../../i18n/strings/settings';
 import type { TabScreenProps } from '../../navigation/routes';
 import type { Settings } from '../../store/settings';
@@ -62,6 +63,7 @@ function SwitchSetting({ name, title, hint }: SwitchSettingProps): ReactNode {
 
 export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): ReactNode {
   const strings = useStrings(settingsStrings);
+  const { regions } = useStrings(commonStrings);
   return (
     <Screen header={<TabHeader title={strings.title} />}>
       <ScrollBody>
@@ -91,7 +93,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
             title={strings.feastDays}
             hint={strings.feastDaysHint}
           />
-          <ChoiceSetting name="region" title={strings.region} options={strings.regions} />
+          <ChoiceSetting name="region" title={strings.region} options={regions} />
         </ListCard>
         <ReminderSettings />
         <SectionTitle text={strings.moreTitle} />
