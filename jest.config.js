@@ -16,8 +16,6 @@ const TRANSFORMED_PACKAGES = [
   'arkregex',
   '@ark',
   '@sentry',
-  // fontkit and its dependencies
-  ...['fontkit', 'brotli', 'dfa', 'restructure', 'unicode-', 'tiny-inflate'],
   'fast-check',
   'pure-rand',
 ];

@@ -1,16 +1,18 @@
-import { openSync } from 'fontkit';
+import { readFileSync } from 'node:fs';
+
+import { parse } from 'opentype.js';
 
 import { readSerifText } from '../../scripts/generators/serifFont';
 
-const font = openSync('assets/fonts/NotoSerifTC-Bold.ttf');
+const font = parse(new Uint8Array(readFileSync('assets/fonts/NotoSerifTC-Bold.ttf')).buffer);
 
 test('the serif subset has every Chinese character of the titles and interface strings', () => {
   const characters = [...new Set(readSerifText().match(/\p{Script=Han}/gu))];
 
   expect(characters).toContain('磑');
-  expect(characters.filter((item) => !font.hasGlyphForCodePoint(item.codePointAt(0)))).toEqual([]);
+  expect(characters.filter((character) => font.charToGlyphIndex(character) === 0)).toEqual([]);
 });
 
 test('the PostScript name, which iOS uses, equals the file name, which Android uses', () => {
-  expect(font.postscriptName).toBe('NotoSerifTC-Bold');
+  expect(font.getEnglishName('postScriptName')).toBe('NotoSerifTC-Bold');
 });
