@@ -3,7 +3,7 @@ import { type } from 'arktype';
 import type { StorageFormat } from './persistence/storedRecords';
 import type { ReminderRule } from '../domain/reminders/reminderRule';
 
-export const reminderRuleSchema = type({
+const reminderRuleSchema = type({
   id: 'string > 0',
   type: "'first15' | 'feastDay' | 'deityBirthday' | 'festival' | 'lunarBirthday' | 'deathAnniversary' | 'householdWorship'",
   targetId: 'string | null',

@@ -34,6 +34,9 @@ interface Row<Item> {
   isLast: boolean;
 }
 
+/** FlatList's default of 21 re-renders hundreds of rows on each keystroke of a search. */
+const WINDOW_SCREEN_COUNT = 5;
+
 function flattenSections<Item>(sections: readonly ListSection<Item>[]): Row<Item>[] {
   return sections.flatMap(({ title, items }) =>
     items.map((item, index) => ({
@@ -90,6 +93,7 @@ export function ListBody<Item>(props: ListBodyProps<Item>): ReactNode {
       }
       ListEmptyComponent={<View style={styles.emptyState}>{emptyState}</View>}
       contentContainerStyle={[styles.content, { width }]}
+      windowSize={WINDOW_SCREEN_COUNT}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
     />

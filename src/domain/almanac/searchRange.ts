@@ -17,7 +17,7 @@ export interface SearchRange {
 
 export type SearchRangeError = 'start-after-end' | 'too-long';
 
-export const MAX_SEARCH_DAY_COUNT = 366;
+const MAX_SEARCH_DAY_COUNT = 366;
 
 export function countRangeDays({ startDate, endDate }: SearchRange): number {
   return countDaysBetween(startDate, endDate) + 1;

@@ -19,6 +19,7 @@ import { clampToSupportedRange } from '../../domain/calendar/supportedRange';
 import { dateFormats } from '../../i18n/dates/dateFormats';
 import { calendarStrings } from '../../i18n/strings/calendar';
 import { useToday } from '../../store/useDevice';
+import { BelowFold } from '../../ui/BelowFold';
 import { Button } from '../../ui/Button';
 import { ListCard } from '../../ui/Card';
 import { MonthCard } from '../../ui/MonthCard';
@@ -74,19 +75,21 @@ export function MonthView({ date, header, onSelectDate }: CalendarViewProps): Re
             <MonthLegend hasFamilyDates={entries.some(isFamilyEntry)} />
           </MonthCard>
         </SwipeArea>
-        {upcomingEntries.length > 0 && <EntryCard entries={upcomingEntries} />}
-        <SectionTitle text={strings.solarTermsTitle} />
-        <ListCard>
-          {getSolarTermsOfMonth(date).map((period) => (
-            <SolarTermRow key={period.id} period={period} />
-          ))}
-        </ListCard>
-        {pastEntries.length > 0 && (
-          <>
-            <SectionTitle text={strings.pastEvents} />
-            <EntryCard entries={pastEntries} />
-          </>
-        )}
+        <BelowFold key={monthStart}>
+          {upcomingEntries.length > 0 && <EntryCard entries={upcomingEntries} />}
+          <SectionTitle text={strings.solarTermsTitle} />
+          <ListCard>
+            {getSolarTermsOfMonth(date).map((period) => (
+              <SolarTermRow key={period.id} period={period} />
+            ))}
+          </ListCard>
+          {pastEntries.length > 0 && (
+            <>
+              <SectionTitle text={strings.pastEvents} />
+              <EntryCard entries={pastEntries} />
+            </>
+          )}
+        </BelowFold>
       </ScrollBody>
     </Screen>
   );

@@ -25,6 +25,7 @@ import { guideStrings } from '../../i18n/strings/guide';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useServices, useStores } from '../../store/appContext';
 import { useToday } from '../../store/useDevice';
+import { BelowFold } from '../../ui/BelowFold';
 import { StackHeader } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
 import { OfferingChecklist } from '../../ui/OfferingChecklist';
@@ -89,39 +90,41 @@ export function GuideScreen({ navigation, route }: StackScreenProps<'Guide'>): R
         {guide.tables.map((table, index) => (
           <TableDiagram key={index} table={table} />
         ))}
-        <StepsSection
-          steps={guide.steps}
-          onStart={() => navigation.navigate('GuideSteps', { guideId, date })}
-        />
-        <PapersSection guide={guide} />
-        <PrayersSection prayers={guide.prayers} date={date} />
-        <AdviceSection
-          title={strings.taboosTitle}
-          icon={Ban}
-          sentences={localizeTexts(guide.taboos)}
-        />
-        <OfferingChecklist guideId={guideId} />
-        <AdviceSection
-          title={strings.variationsTitle}
-          icon={Signpost}
-          sentences={localizeTexts(guide.variations)}
-        />
-        <AdviceSection
-          title={strings.flatAdviceTitle}
-          icon={Building}
-          sentences={localizeTexts(guide.flatAdvice)}
-        />
-        {guide.paperSets.length > 0 && (
-          <AdviceSection
-            title={strings.fireSafetyTitle}
-            icon={FireExtinguisher}
-            sentences={strings.fireSafetyAdvice}
+        <BelowFold>
+          <StepsSection
+            steps={guide.steps}
+            onStart={() => navigation.navigate('GuideSteps', { guideId, date })}
           />
-        )}
-        {note === undefined && <HouseholdNoteInvitation onEdit={editNote} />}
-        <Text variant="caption" color="textSecondary" isCentered>
-          {disclaimer}
-        </Text>
+          <PapersSection guide={guide} />
+          <PrayersSection prayers={guide.prayers} date={date} />
+          <AdviceSection
+            title={strings.taboosTitle}
+            icon={Ban}
+            sentences={localizeTexts(guide.taboos)}
+          />
+          <OfferingChecklist guideId={guideId} />
+          <AdviceSection
+            title={strings.variationsTitle}
+            icon={Signpost}
+            sentences={localizeTexts(guide.variations)}
+          />
+          <AdviceSection
+            title={strings.flatAdviceTitle}
+            icon={Building}
+            sentences={localizeTexts(guide.flatAdvice)}
+          />
+          {guide.paperSets.length > 0 && (
+            <AdviceSection
+              title={strings.fireSafetyTitle}
+              icon={FireExtinguisher}
+              sentences={strings.fireSafetyAdvice}
+            />
+          )}
+          {note === undefined && <HouseholdNoteInvitation onEdit={editNote} />}
+          <Text variant="caption" color="textSecondary" isCentered>
+            {disclaimer}
+          </Text>
+        </BelowFold>
       </ScrollBody>
     </Screen>
   );

@@ -24,6 +24,7 @@ import { todayStrings } from '../../i18n/strings/today';
 import { useDevice, useToday } from '../../store/useDevice';
 import { useWorshipPreferences } from '../../store/useSettings';
 import { SECTION_GAP } from '../../theme/metrics';
+import { BelowFold } from '../../ui/BelowFold';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Divider } from '../../ui/Divider';
@@ -108,10 +109,12 @@ export function DayView({ date, onSelectDate }: DayViewProps): ReactNode {
           </Card>
           <DayFactsCard day={day} />
           <FamilyClashNote day={day} />
-          <FamilySection />
-          <HoursSection day={day} isToday={isToday} />
-          <SpiritsSection day={day} />
-          <TaiSuiSection day={day} />
+          <BelowFold>
+            <FamilySection />
+            <HoursSection day={day} isToday={isToday} />
+            <SpiritsSection day={day} />
+            <TaiSuiSection day={day} />
+          </BelowFold>
         </SwipeArea>
       </ScrollBody>
     </Screen>
