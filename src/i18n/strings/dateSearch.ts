@@ -68,6 +68,7 @@ export const dateSearchStrings = defineTranslations(
       familySection: '或是直接選家人',
       noFamilyMessage: '記下家人的生日和出生年，以後點名字就好，不用記生肖。',
       addFamily: '記下家人的生日',
+      addAnotherMember: '再加一位家人',
       formatWithNames: (text: string, names: string, otherCount: number) =>
         `${text}（${names}${otherCount > 0 ? '等' : ''}）`,
     },
@@ -145,6 +146,7 @@ export const dateSearchStrings = defineTranslations(
       noFamilyMessage:
         'Save a family birthday with its year, and you can pick the person instead of the animal.',
       addFamily: 'Add a birthday',
+      addAnotherMember: 'Add someone else',
       formatWithNames: (text, names, otherCount) =>
         `${text} (${names}${otherCount > 0 ? ` and ${otherCount} more` : ''})`,
     },

@@ -167,6 +167,15 @@ describe('the excluded animals', () => {
     expect(screen.getByRole('button', { name: '不要沖到，鼠（阿公）' })).toBeOnTheScreen();
   });
 
+  test('let the user add another family member', async () => {
+    await openSearch({ storedItems: FAMILY_ITEMS });
+    await press(/^不要沖到/);
+
+    await press('再加一位家人');
+
+    expect(screen.getByRole('heading', { name: '新增日子' })).toBeOnTheScreen();
+  });
+
   test('offer only birthdays that have a year', async () => {
     await openSearch({ storedItems: FAMILY_ITEMS });
 

@@ -27,7 +27,10 @@ interface ResultRowProps {
   activityId: ActivityId;
 }
 
-/** With large text, the date moves from the side of the details to the line above them. */
+/**
+ * With large text, the date moves from the side of the details to the line above them, and the
+ * weekend pill, which would take a line of its own, is omitted.
+ */
 export function ResultRow({ date, activityId }: ResultRowProps): ReactNode {
   const navigation = useNavigation();
   const language = useLanguage();
@@ -62,7 +65,7 @@ export function ResultRow({ date, activityId }: ResultRowProps): ReactNode {
             <Text variant={language === 'en' ? 'body' : 'rowTitle'} isBold>
               {lunarDate}
             </Text>
-            {isWeekend(date) && <Pill text={strings.weekend} />}
+            {isWeekend(date) && !isLargeText && <Pill text={strings.weekend} />}
           </View>
           <Text variant="caption" color="textSecondary">
             {joinFacts(facts)}

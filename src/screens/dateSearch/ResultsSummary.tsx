@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { composeShareText } from './composeShareText';
 import type { SearchForm } from './searchForm';
-import { formatConditions, formatResultsHeading } from './searchTexts';
+import { formatConditions, formatResultsHeading, listConditions } from './searchTexts';
 import type { SearchResult } from '../../domain/almanac/dateSearch';
 import { dateSearchStrings } from '../../i18n/strings/dateSearch';
 import { useServices } from '../../store/appContext';
@@ -52,7 +52,9 @@ export function ResultsSummary({ form, results }: ResultsSummaryProps): ReactNod
         )}
       </View>
       <Text variant="caption" color="onPrimary" maxFontSize={MAX_DETAIL_FONT_SIZE}>
-        {formatConditions(form, today, language)}
+        {isLargeText
+          ? listConditions(form, today, language).join('\n')
+          : formatConditions(form, today, language)}
       </Text>
     </Card>
   );

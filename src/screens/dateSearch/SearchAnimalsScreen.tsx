@@ -1,10 +1,11 @@
+import Plus from 'lucide-react-native/icons/plus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ChoiceGrid } from './ChoiceGrid';
 import { useFormUpdate } from './searchForm';
-import { useFamilyMembers } from './useFamilyMembers';
+import { useFamilyMembers, type FamilyMember } from './useFamilyMembers';
 import { ANIMALS, type Animal } from '../../domain/calendar/ganzhi';
 import { almanacStrings } from '../../i18n/strings/almanac';
 import { dateSearchStrings } from '../../i18n/strings/dateSearch';
@@ -14,12 +15,18 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { StackHeader } from '../../ui/Header';
 import { ListBody } from '../../ui/ListBody';
+import { ListRow } from '../../ui/ListRow';
 import { Note } from '../../ui/Note';
 import { Screen } from '../../ui/Screen';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
 import { useCardContentWidth } from '../../ui/useContentWidth';
 import { useStrings } from '../../ui/useLanguage';
+
+/** The list item that follows the family members. */
+const ADD_MEMBER_ITEM = 'add-member';
+
+type ListItem = FamilyMember | typeof ADD_MEMBER_ITEM;
 
 /** Picking a family member excludes that member's animal. */
 export function SearchAnimalsScreen(props: StackScreenProps<'SearchAnimals'>): ReactNode {
@@ -31,6 +38,7 @@ export function SearchAnimalsScreen(props: StackScreenProps<'SearchAnimals'>): R
   const updateForm = useFormUpdate(route.params.formAddress);
   const [excludedAnimals, setExcludedAnimals] = useState(route.params.excludedAnimals);
   const cardWidth = useCardContentWidth();
+  const items: ListItem[] = members.length > 0 ? [...members, ADD_MEMBER_ITEM] : [];
 
   function toggleAnimal(toggledAnimal: Animal): void {
     const newAnimals = ANIMALS.filter((animal) =>
@@ -40,6 +48,31 @@ export function SearchAnimalsScreen(props: StackScreenProps<'SearchAnimals'>): R
     );
     setExcludedAnimals(newAnimals);
     updateForm({ excludedAnimals: newAnimals });
+  }
+
+  function openFamilyDateEditor(): void {
+    navigation.navigate('FamilyDateEditor', {});
+  }
+
+  function renderItem(item: ListItem): ReactNode {
+    if (item === ADD_MEMBER_ITEM) {
+      return (
+        <ListRow
+          title={strings.addAnotherMember}
+          isSecondary
+          trailingIcon={Plus}
+          onPress={openFamilyDateEditor}
+        />
+      );
+    }
+    return (
+      <SwitchRow
+        title={item.name}
+        hint={formatAnimal(animalNames[item.animal])}
+        value={excludedAnimals.includes(item.animal)}
+        onChange={() => toggleAnimal(item.animal)}
+      />
+    );
   }
 
   return (
@@ -68,16 +101,9 @@ export function SearchAnimalsScreen(props: StackScreenProps<'SearchAnimals'>): R
             </Card>
           </>
         }
-        sections={[{ title: strings.familySection, items: members }]}
-        getItemKey={(member) => member.id}
-        renderItem={({ name, animal }) => (
-          <SwitchRow
-            title={name}
-            hint={formatAnimal(animalNames[animal])}
-            value={excludedAnimals.includes(animal)}
-            onChange={() => toggleAnimal(animal)}
-          />
-        )}
+        sections={[{ title: strings.familySection, items }]}
+        getItemKey={(item) => (item === ADD_MEMBER_ITEM ? item : item.id)}
+        renderItem={renderItem}
         emptyState={
           <Card style={styles.card}>
             <Text color="textSecondary">{strings.noFamilyMessage}</Text>
@@ -85,7 +111,7 @@ export function SearchAnimalsScreen(props: StackScreenProps<'SearchAnimals'>): R
               variant="outlined"
               label={strings.addFamily}
               icon={UserPlus}
-              onPress={() => navigation.navigate('FamilyDateEditor', {})}
+              onPress={openFamilyDateEditor}
             />
           </Card>
         }

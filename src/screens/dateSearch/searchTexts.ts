@@ -52,16 +52,20 @@ export function formatResultsHeading(activityId: ActivityId, language: Language)
 }
 
 /** Lists the range and each active filter. It has no names, because it is set on red and shared. */
-export function formatConditions(form: SearchForm, today: IsoDate, language: Language): string {
+export function listConditions(form: SearchForm, today: IsoDate, language: Language): string[] {
   const { results, filters } = dateSearchStrings[language];
-  const { joinFacts, joinItems } = commonStrings[language];
+  const { joinItems } = commonStrings[language];
   const animals = form.excludedAnimals.map((animal) => almanacStrings[language].animals[animal]);
-  return joinFacts([
+  return [
     formatRange(form.range, today, language),
     ...(animals.length > 0 ? [results.formatExclusion(joinItems(animals))] : []),
     ...(form.isWeekendOnly ? [filters.weekendOnly] : []),
     ...(form.isUnflaggedOnly ? [filters.unflaggedOnly] : []),
-  ]);
+  ];
+}
+
+export function formatConditions(form: SearchForm, today: IsoDate, language: Language): string {
+  return commonStrings[language].joinFacts(listConditions(form, today, language));
 }
 
 export function describeResult(

@@ -6,7 +6,7 @@ import { useStores } from '../../store/appContext';
 import { useRecordList } from '../../store/useRecordList';
 import { useStrings } from '../../ui/useLanguage';
 
-interface FamilyMember {
+export interface FamilyMember {
   id: string;
   name: string;
   animal: Animal;
