@@ -18,7 +18,12 @@ import { useTheme } from '../../ui/useTheme';
 const COUNTER_HEIGHT = 88;
 const MAX_WORD_FONT_SIZE = 32;
 
-function Progress(props: { remainingCount: number; itemCount: number }): ReactNode {
+interface CountProps {
+  remainingCount: number;
+  itemCount: number;
+}
+
+function Progress(props: CountProps): ReactNode {
   const { remainingCount, itemCount } = props;
   const { prefix, suffix } = useStrings(shoppingStrings).counter;
   const { colors, isHighContrast, tintBorderWidth } = useTheme();
@@ -71,16 +76,30 @@ function FinishedCard(): ReactNode {
   );
 }
 
+function CounterContent(props: CountProps): ReactNode {
+  return props.remainingCount === 0 ? <FinishedCard /> : <Progress {...props} />;
+}
+
+/** A copy of the RemainingCounter that a screen reader skips. `items` must not be empty. */
+export function RepeatedCounter({ items }: { items: OfferingItem[] }): ReactNode {
+  const remainingCount = useRemainingCount(items);
+  return (
+    <View aria-hidden style={styles.counter}>
+      <CounterContent remainingCount={remainingCount} itemCount={items.length} />
+    </View>
+  );
+}
+
 /** Displays and announces how many of `items` are not ticked. `items` must not be empty. */
 export function RemainingCounter({ items }: { items: OfferingItem[] }): ReactNode {
   const { finished, formatRemaining } = useStrings(offeringStrings);
   const { finishedMessage } = useStrings(shoppingStrings);
   const { joinPhrases } = useStrings(commonStrings);
   const remainingCount = useRemainingCount(items);
-  const isFinished = remainingCount === 0;
-  const label = isFinished
-    ? joinPhrases([finished, finishedMessage])
-    : formatRemaining(remainingCount);
+  const label =
+    remainingCount === 0
+      ? joinPhrases([finished, finishedMessage])
+      : formatRemaining(remainingCount);
   useAnnouncement(label);
   return (
     <View
@@ -92,11 +111,7 @@ export function RemainingCounter({ items }: { items: OfferingItem[] }): ReactNod
       aria-valuenow={items.length - remainingCount}
       style={styles.counter}
     >
-      {isFinished ? (
-        <FinishedCard />
-      ) : (
-        <Progress remainingCount={remainingCount} itemCount={items.length} />
-      )}
+      <CounterContent remainingCount={remainingCount} itemCount={items.length} />
     </View>
   );
 }

@@ -4,6 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 
 import { RelatedRites } from './RelatedRites';
+import { RepeatedCounter } from './RemainingCounter';
 import type { ShoppingList } from './useShoppingList';
 import { commonStrings } from '../../i18n/strings/common';
 import { offeringStrings } from '../../i18n/strings/offerings';
@@ -12,14 +13,19 @@ import { Button } from '../../ui/Button';
 import { EmptyOfferings } from '../../ui/EmptyOfferings';
 import { EmptyState } from '../../ui/EmptyState';
 import { useStrings } from '../../ui/useLanguage';
+import { useScrollingHeader } from '../../ui/useScrollingHeader';
 
-/** What follows the rows: an empty state or the edit button, then the related rites. */
+/**
+ * What follows the rows: the counter again if it scrolls away with the header, an empty state or
+ * the edit button, then the related rites.
+ */
 export function ShoppingListFooter({ list }: { list: ShoppingList }): ReactNode {
   const { guideIds, items, sections, relatedGuideIds } = list;
   const navigation = useNavigation();
   const strings = useStrings(shoppingStrings);
   const { editList } = useStrings(offeringStrings);
   const { back } = useStrings(commonStrings);
+  const isHeaderScrolling = Boolean(useScrollingHeader());
   const [firstGuideId] = guideIds;
 
   if (firstGuideId === undefined) {
@@ -34,6 +40,7 @@ export function ShoppingListFooter({ list }: { list: ShoppingList }): ReactNode 
   }
   return (
     <>
+      {items.length > 0 && isHeaderScrolling && <RepeatedCounter items={items} />}
       {items.length === 0 && <EmptyOfferings guideId={firstGuideId} />}
       {items.length > 0 && sections.length === 0 && (
         <Button
