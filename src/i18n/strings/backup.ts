@@ -4,7 +4,7 @@ export const backupStrings = defineTranslations(
   {
     title: '備份與換手機',
     headline: '家裡的日子，帶著走',
-    introduction: '存成一個檔案，不用帳號。',
+    introduction: '存成檔案，不用帳號。',
     exportBackup: '匯出備份檔',
     importBackup: '從備份檔還原',
     stepsTitle: '換手機這樣做',
@@ -19,7 +19,8 @@ export const backupStrings = defineTranslations(
     unavailableTitle: '暫時不能備份或還原',
     unavailableMessage:
       '這支手機的資料還沒讀出來，現在備份會不完整，還原也可能重複。請先照上面的說明處理。',
-    formatExportNotice: (fileName: string) => `請到您選的地方看一下，有沒有這個檔案：\n${fileName}`,
+    formatExportNotice: (fileName: string) =>
+      `備份檔做好了。請到剛才傳送或存放的地方，看看有沒有這個檔案：\n${fileName}`,
     storeNames: {
       familyDates: '家人的日子',
       reminderRules: '提醒',
@@ -70,7 +71,7 @@ export const backupStrings = defineTranslations(
     unavailableMessage:
       'Until this phone’s data can be read, a backup would be incomplete and a restore could add duplicates. Please follow the message above first.',
     formatExportNotice: (fileName) =>
-      `Check that this file arrived where you sent it:\n${fileName}`,
+      `The backup file is ready. Check that it arrived where you sent it:\n${fileName}`,
     storeNames: {
       familyDates: 'Family dates',
       reminderRules: 'Reminders',
