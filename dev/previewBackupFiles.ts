@@ -19,9 +19,23 @@ function createFamilyFile(familyDateCount: number): PickedFile {
   return createPickedFile(encodeUserData(createUserData({ familyDates })));
 }
 
+/** A key of sessionStorage, which outlives both a page load and a cleared localStorage. */
+const LAST_EXPORT_KEY = 'lastExport';
+
+/** Rejects on read when this browser tab has exported nothing. */
+const LAST_EXPORTED_FILE: PickedFile = {
+  sizeBytes: 0,
+  async readText() {
+    const text = sessionStorage.getItem(LAST_EXPORT_KEY);
+    if (text === null) throw new Error('backup=last-export requires an earlier export');
+    return text;
+  },
+};
+
 /** What the picker returns, by the value of the `backup` parameter. */
 const PICKED_FILES: Record<string, PickedFile | null> = {
   sample: createPickedFile(SAMPLE_TEXT),
+  'last-export': LAST_EXPORTED_FILE,
   'large-family': createFamilyFile(200),
   'over-limit': createFamilyFile(201),
   'not-a-backup': createPickedFile('Shopping list'),
@@ -46,4 +60,10 @@ export function configurePreviewBackupFiles(
   }
   fake.pickedFile = pickedFile;
   fake.failsSharing = parameters.get('fault')?.split(',').includes('share') ?? false;
+
+  const { shareFile } = fake;
+  fake.shareFile = async (sharedFileName, text) => {
+    await shareFile(sharedFileName, text);
+    sessionStorage.setItem(LAST_EXPORT_KEY, text);
+  };
 }

@@ -1,8 +1,9 @@
 import type { FakeNotifications } from '../test/fakes/fakeNotifications';
 
 /**
- * Applies the page's query `parameters` to the fake: `notifications` is `granted` or `denied`, and
- * `fault` can list `no-exact-alarms` and `schedule`.
+ * Applies the page's query `parameters` to the fake: `notifications` is `granted` or `denied`,
+ * `tappedNotification` is the JSON data of the notification that launches the app, and `fault` can
+ * list `no-exact-alarms` and `schedule`.
  */
 export function configurePreviewNotifications(
   fake: FakeNotifications,
@@ -10,6 +11,9 @@ export function configurePreviewNotifications(
 ): void {
   const permission = parameters.get('notifications');
   if (permission === 'granted' || permission === 'denied') fake.permission = permission;
+
+  const tappedData = parameters.get('tappedNotification');
+  if (tappedData !== null) fake.tapNotification({ data: JSON.parse(tappedData) });
 
   const faults = parameters.get('fault')?.split(',') ?? [];
   fake.hasExactAlarmPermission = !faults.includes('no-exact-alarms');
