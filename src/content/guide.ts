@@ -60,6 +60,8 @@ export interface PaperSet extends Record<Region, PaperId[]> {
 }
 
 export interface Prayer {
+  /** Set when the prayer names an occasion. Its date is then that event's next date. */
+  eventId?: string;
   recipient: LocalizedText;
   /** The step at which it is said, counted from 1. */
   stepNumber: number;
@@ -79,8 +81,6 @@ export interface Offering {
 export interface Guide {
   id: string;
   occasion: GuideOccasion;
-  /** True when the rite, and so its prayer, belongs only to the dates of its events. */
-  hasFixedDate?: boolean;
   /** One Chinese character. */
   seal: string;
   title: LocalizedText;

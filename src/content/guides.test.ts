@@ -27,7 +27,6 @@ const tableRow = tableItem.array().atLeastLength(1).atMostLength(4);
 const guideSchema = type({
   id: identifier,
   occasion: type.enumerated(...GUIDE_OCCASIONS),
-  'hasFixedDate?': 'true',
   seal: chineseText.exactlyLength(1),
   title: text,
   summary: text,
@@ -62,7 +61,12 @@ const guideSchema = type({
     south: paperIds,
   }).array(),
   'paperNote?': text,
-  prayers: type({ recipient: text, stepNumber: 'number.integer > 0', text })
+  prayers: type({
+    recipient: text,
+    'eventId?': type.enumerated(...WORSHIP_EVENTS.map(({ id }) => id)),
+    stepNumber: 'number.integer > 0',
+    text,
+  })
     .array()
     .atLeastLength(1),
   taboos: text.array().atLeastLength(2),

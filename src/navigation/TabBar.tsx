@@ -15,7 +15,7 @@ import { Icon, type IconSource } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { useContentWidth } from '../ui/useContentWidth';
-import { useStrings } from '../ui/useLanguage';
+import { useLanguage, useStrings } from '../ui/useLanguage';
 import { useTheme } from '../ui/useTheme';
 import { useTone } from '../ui/useTone';
 
@@ -32,6 +32,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const { colors, borderWidth } = useTheme();
   const { tintStyle } = useTone('accent');
   const { tabs: labels } = useStrings(commonStrings);
+  // A bold English label can need a second line, which would change the bar's height.
+  const isChinese = useLanguage() === 'zh-TW';
   const tabWidth = (useContentWidth() + 2 * SCREEN_MARGIN) / state.routes.length;
   const maxFontSize = Math.min(
     ...Object.values(labels).map((label) => getFittingFontSize(label, tabWidth)),
@@ -68,7 +70,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             <Text
               variant="small"
               color={color}
-              isBold={isSelected}
+              isBold={isSelected && isChinese}
               isCentered
               maxFontSize={maxFontSize}
             >

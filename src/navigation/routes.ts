@@ -40,7 +40,7 @@ export type StackParamList = {
   /** `date` is the occurrence that the user tapped. */
   EventDetail: { eventId: string; date?: IsoDate };
   GoToDate: { date: IsoDate };
-  /** `date` is the prayer's date. It defaults to a festival's next date, or else to today. */
+  /** `date` is the prayer's date. It defaults to today. */
   Guide: { guideId: string; date?: IsoDate };
   GuideSteps: { guideId: string; date?: IsoDate };
   GuideNote: { guideId: string };

@@ -18,7 +18,7 @@ const LIGHT = {
   secondary: '#F6D68A',
   onSecondary: '#4A0F0A',
   switchTrackOn: '#A3211A',
-  switchTrackOff: '#85786B',
+  controlOutline: '#85786B',
 };
 
 export type Colors = typeof LIGHT;

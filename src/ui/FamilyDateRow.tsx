@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { FamilyRow } from './FamilyRow';
 import { useLanguage, useStrings } from './useLanguage';
-import { countDaysBetween, getDateParts, getWeekday } from '../domain/calendar/isoDate';
+import { countDaysBetween, getDateParts } from '../domain/calendar/isoDate';
 import { toLunarDate } from '../domain/calendar/lunarDate';
 import { findNextOccurrence } from '../domain/reminders/anniversary';
 import {
@@ -58,7 +58,7 @@ export const FamilyDateRow = memo(function FamilyDateRow(props: FamilyDateRowPro
         text: format.formatCountdown(daysUntil),
         tone: daysUntil <= MAX_IMMINENT_DAY_COUNT ? 'accent' : 'ink',
       }}
-      headline={strings.formatNextDate(dateText, format.formatShortWeekday(getWeekday(date)))}
+      headline={format.addShortWeekday(dateText, date)}
       factLines={[
         [strings.formatOccasion({ ...anniversary, familyDate }), lunarDate],
         listSubstitutionNotes(anniversary, language),

@@ -10,6 +10,7 @@ import { useCardContentWidth } from './useContentWidth';
 import { useLanguage, useStrings } from './useLanguage';
 import { useTheme } from './useTheme';
 import type { Tone } from './useTone';
+import { preventLineBreak } from '../i18n/preventLineBreak';
 import { commonStrings } from '../i18n/strings/common';
 import { getFittingFontSize } from '../theme/typography';
 
@@ -61,7 +62,7 @@ export function ListRow(props: ListRowProps): ReactNode {
               color="textSecondary"
               maxFontSize={getFittingFontSize(subtitle, textWidth)}
             >
-              {subtitle}
+              {isLargeText ? subtitle.split('・').map(preventLineBreak).join('・') : subtitle}
             </Text>
           )}
         </View>

@@ -32,6 +32,9 @@ export function PeriodStepper(props: PeriodStepperProps): ReactNode {
 
   const titleWidth = useContentWidth() - 2 * MIN_TARGET_SIZE;
 
+  const fittingFontSize = getLineFittingFontSize(subtitle, titleWidth - 12);
+  const subtitleFontSize = Math.min(Math.max(fittingFontSize, 15), 20);
+
   function renderArrow({ label, date }: PeriodStep, icon: typeof ChevronLeft): ReactNode {
     return (
       <IconButton
@@ -57,7 +60,7 @@ export function PeriodStepper(props: PeriodStepperProps): ReactNode {
         >
           {title}
         </Text>
-        <Text variant="caption" color="textSecondary" maxFontSize={20} isCentered>
+        <Text variant="caption" color="textSecondary" maxFontSize={subtitleFontSize} isCentered>
           {subtitle}
         </Text>
       </View>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from './Card';
@@ -11,7 +11,9 @@ import type { Prayer } from '../content/guide';
 import type { IsoDate } from '../domain/calendar/isoDate';
 import { toLunarDate } from '../domain/calendar/lunarDate';
 import { isSupportedDate } from '../domain/calendar/supportedRange';
+import { getWorshipEventById, listEventDates } from '../domain/worship/worshipEvents';
 import { dateFormats } from '../i18n/dates/dateFormats';
+import { preventLineBreak } from '../i18n/preventLineBreak';
 import { guideStrings } from '../i18n/strings/guide';
 import { getFittingFontSize, getFontStyle } from '../theme/typography';
 
@@ -24,12 +26,10 @@ interface PrayerCardProps {
 }
 
 const PLACEHOLDER = /(\{lunarDate\}|\[[^\]]+\])/;
-const SHORT_CHINESE_PHRASE = /^[\u4E00-\u9FFF]{2,4}$/;
-const WORD_JOINER = '\u2060';
 
-/** Keeps a phrase such as 姓名 on one line, and returns any other text unchanged. */
-function preventShortPhraseBreak(text: string): string {
-  return SHORT_CHINESE_PHRASE.test(text) ? [...text].join(WORD_JOINER) : text;
+function findPrayerDate({ eventId }: Prayer, date: IsoDate): IsoDate | undefined {
+  if (!isSupportedDate(date)) return undefined;
+  return eventId ? listEventDates(getWorshipEventById(eventId), date, 1)[0] : date;
 }
 
 /** A prayer under its recipient, with the lunar date filled in and the blanks highlighted. */
@@ -38,6 +38,7 @@ export function PrayerCard({ prayer, date, magnification = 1.1 }: PrayerCardProp
   const strings = useStrings(guideStrings);
   const format = useStrings(dateFormats);
   const { colors, textScale } = useTheme();
+  const prayerDate = useMemo(() => findPrayerDate(prayer, date), [prayer, date]);
   const text = prayer.text[language];
   const { fontSize, lineHeight } = getFontStyle('body', textScale * magnification, {
     maxFontSize: getFittingFontSize(text, useCardContentWidth()),
@@ -47,21 +48,21 @@ export function PrayerCard({ prayer, date, magnification = 1.1 }: PrayerCardProp
   function renderBlank(description: string, key: number): ReactNode {
     return (
       <Text key={key} isBold style={[sizeStyle, { backgroundColor: colors.surfaceWarning }]}>
-        {strings.formatBlank(preventShortPhraseBreak(description))}
+        {strings.formatBlank(preventLineBreak(description))}
       </Text>
     );
   }
 
   function renderSegment(segment: string, index: number): ReactNode {
     if (segment.startsWith('[')) return renderBlank(segment.slice(1, -1), index);
-    if (segment !== '{lunarDate}') return preventShortPhraseBreak(segment);
-    if (!isSupportedDate(date)) return renderBlank(strings.lunarDateBlank, index);
-    const lunarDate = toLunarDate(date);
+    if (segment !== '{lunarDate}') return preventLineBreak(segment);
+    if (prayerDate === undefined) return renderBlank(strings.lunarDateBlank, index);
+    const lunarDate = toLunarDate(prayerDate);
     return (
       <Text key={index} isBold style={sizeStyle}>
         {strings.formatPrayerDate(
-          format.formatLunarMonth(lunarDate),
-          format.formatLunarDay(lunarDate.lunarDay),
+          preventLineBreak(format.formatLunarMonth(lunarDate)),
+          preventLineBreak(format.formatLunarDay(lunarDate.lunarDay)),
         )}
       </Text>
     );

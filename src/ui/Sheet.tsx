@@ -21,13 +21,19 @@ const MAX_HEIGHT_RATIO = 0.85;
 export function Sheet({ title, children }: SheetProps): ReactNode {
   const navigation = useNavigation();
   const strings = useStrings(commonStrings);
-  const { colors } = useTheme();
+  const { colors, tintBorderWidth } = useTheme();
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   return (
     <ScrollView
       nestedScrollEnabled
-      style={{ flexGrow: 0, maxHeight, backgroundColor: colors.surface }}
+      style={{
+        flexGrow: 0,
+        maxHeight,
+        backgroundColor: colors.surface,
+        borderColor: colors.border,
+        borderTopWidth: tintBorderWidth,
+      }}
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SCREEN_MARGIN }]}
     >
       <View style={styles.titleRow}>

@@ -12,13 +12,15 @@ import { useRemainingCount } from '../store/offeringChecks';
 import { useOfferingItems } from '../store/offeringItems';
 import { getFontSize, getLineFittingFontSize } from '../theme/typography';
 
+const ICON_WIDTH = 28;
+
 /** Opens a guide's list in shopping mode. The count is omitted where large text cannot fit it. */
 export function ShoppingButton({ guideId }: { guideId: string }): ReactNode {
   const navigation = useNavigation();
   const strings = useStrings(offeringStrings);
   const { joinFacts } = useStrings(commonStrings);
   const { isLargeText, textScale } = useTheme();
-  const labelWidth = useCardContentWidth();
+  const labelWidth = useCardContentWidth() - ICON_WIDTH;
   const guideIds = useMemo(() => [guideId], [guideId]);
   const items = useOfferingItems(guideIds, useLanguage());
   const remainingCount = useRemainingCount(items);

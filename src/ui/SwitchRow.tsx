@@ -35,8 +35,8 @@ export function SwitchRow({ title, hint, value, onChange }: SwitchRowProps): Rea
       <View aria-hidden style={styles.indicator}>
         <Switch
           value={value}
-          trackColor={{ false: colors.switchTrackOff, true: colors.switchTrackOn }}
-          ios_backgroundColor={colors.switchTrackOff}
+          trackColor={{ false: colors.controlOutline, true: colors.switchTrackOn }}
+          ios_backgroundColor={colors.controlOutline}
           thumbColor={colors.onPrimary}
         />
       </View>

@@ -25,7 +25,7 @@ export function TextField(props: TextFieldProps): ReactNode {
   const { fontSize } = getFontStyle('body', textScale, {
     maxFontSize: isPlaceholderShown ? MAX_PLACEHOLDER_FONT_SIZE : undefined,
   });
-  const validBorderColor = isFocused ? colors.text : colors.border;
+  const validBorderColor = isFocused ? colors.text : colors.controlOutline;
   return (
     <View
       style={[
@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
   field: {
     flexDirection: 'row',
     alignItems: 'center',
-    borderWidth: 2,
+    borderWidth: 1.5,
     borderRadius: RADIUS.button,
   },
   leading: { paddingLeft: 12 },

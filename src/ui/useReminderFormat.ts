@@ -1,6 +1,6 @@
 import { useLanguage, useStrings } from './useLanguage';
 import { getEventText } from '../content/events';
-import { getDateParts, getWeekday } from '../domain/calendar/isoDate';
+import { getDateParts } from '../domain/calendar/isoDate';
 import {
   MAJOR_EVENTS_TARGET_ID,
   type EventRuleScope,
@@ -45,7 +45,7 @@ export function useReminderFormat(): ReminderFormat {
       if (getDateParts(fireDate).year !== getDateParts(deviceDate).year) {
         return format.formatDate(fireDate);
       }
-      return `${format.formatMonthDay(fireDate)} ${format.formatShortWeekday(getWeekday(fireDate))}`;
+      return format.addShortWeekday(format.formatMonthDay(fireDate), fireDate);
     },
   };
 }

@@ -65,9 +65,3 @@ export function listEventDates(event: WorshipEvent, fromDate: IsoDate, count: nu
   }
   return dates;
 }
-
-/** Returns the first date on or after `fromDate` with an event that links to `guideId`, or null. */
-export function findNextGuideDate(guideId: string, fromDate: IsoDate): IsoDate | null {
-  const events = WORSHIP_EVENTS.filter((event) => event.guideIds.includes(guideId));
-  return events.flatMap((event) => listEventDates(event, fromDate, 1)).sort()[0] ?? null;
-}

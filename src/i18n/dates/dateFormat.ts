@@ -21,6 +21,8 @@ export interface DateFormat {
   formatWeekday(weekday: number): string;
   /** 週一; Mon */
   formatShortWeekday(weekday: number): string;
+  /** 2月8日 週一; Mon, Feb 8. `dateText` is `date` in any format. */
+  addShortWeekday(dateText: string, date: IsoDate): string;
   /** 一; M */
   formatNarrowWeekday(weekday: number): string;
   /** 正月; 1st lunar month */

@@ -23,9 +23,9 @@ test.each([
 });
 
 test.each([
-  ['00:05', '凌晨0:05', '12:05 am'],
-  ['12:30', '中午12:30', '12:30 pm'],
-  ['23:52', '晚上11:52', '11:52 pm'],
+  ['00:05', '凌晨0:05', '12:05\u00A0am'],
+  ['12:30', '中午12:30', '12:30\u00A0pm'],
+  ['23:52', '晚上11:52', '11:52\u00A0pm'],
 ])('formats the time %s', (time, ...expectedTexts) => {
   expect(Object.values(dateFormats).map((format) => format.formatTime(time))).toEqual(
     expectedTexts,

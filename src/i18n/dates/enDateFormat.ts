@@ -1,6 +1,6 @@
 import type { DateFormat, LunarDayName, LunarMonthName } from './dateFormat';
 import { getItemAt } from '../../domain/arrays';
-import { getDateParts, type IsoDate } from '../../domain/calendar/isoDate';
+import { getDateParts, getWeekday, type IsoDate } from '../../domain/calendar/isoDate';
 import { toMinguoYear } from '../../domain/calendar/minguoYear';
 
 const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
@@ -13,7 +13,7 @@ const MONTHS = [
 
 // prettier-ignore
 const DOUBLE_HOURS = [
-  '11 pm (night before)–1 am', '1–3 am', '3–5 am', '5–7 am', '7–9 am', '9–11 am',
+  '11 pm (eve)–1 am', '1–3 am', '3–5 am', '5–7 am', '7–9 am', '9–11 am',
   '11 am–1 pm', '1–3 pm', '3–5 pm', '5–7 pm', '7–9 pm', '9–11 pm',
 ];
 
@@ -26,6 +26,10 @@ function formatOrdinal(value: number): string {
 
 function formatMonth(date: IsoDate): string {
   return getItemAt(MONTHS, getDateParts(date).month - 1);
+}
+
+function formatShortWeekday(weekday: number): string {
+  return getItemAt(WEEKDAYS, weekday).slice(0, 3);
 }
 
 function formatLunarMonth({ lunarMonth, isLeapMonth }: LunarMonthName): string {
@@ -50,7 +54,8 @@ export const enDateFormat: DateFormat = {
     return `${formatMonth(date)} ${day}, ${year}`;
   },
   formatWeekday: (weekday) => getItemAt(WEEKDAYS, weekday),
-  formatShortWeekday: (weekday) => getItemAt(WEEKDAYS, weekday).slice(0, 3),
+  formatShortWeekday,
+  addShortWeekday: (dateText, date) => `${formatShortWeekday(getWeekday(date))}, ${dateText}`,
   formatNarrowWeekday: (weekday) => getItemAt(WEEKDAYS, weekday).slice(0, 1),
   formatLunarMonth,
   formatLunarDay: formatOrdinal,
@@ -66,9 +71,10 @@ export const enDateFormat: DateFormat = {
   },
   formatTime(time) {
     const hour = Number(time.slice(0, 2));
-    return `${hour % 12 || 12}:${time.slice(3)} ${hour < 12 ? 'am' : 'pm'}`;
+    return `${hour % 12 || 12}:${time.slice(3)}\u00A0${hour < 12 ? 'am' : 'pm'}`;
   },
-  formatDoubleHour: (branchIndex) => getItemAt(DOUBLE_HOURS, branchIndex),
+  formatDoubleHour: (branchIndex) =>
+    getItemAt(DOUBLE_HOURS, branchIndex).replace(/ (?=[ap]m)/g, '\u00A0'),
   formatCountdown(dayCount) {
     if (dayCount < 0) return 'Past';
     return ['Today', 'Tomorrow'][dayCount] ?? `In ${dayCount} days`;

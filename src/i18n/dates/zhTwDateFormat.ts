@@ -1,6 +1,6 @@
 import type { DateFormat, LunarDayName, LunarMonthName } from './dateFormat';
 import { getItemAt } from '../../domain/arrays';
-import { getDateParts } from '../../domain/calendar/isoDate';
+import { getDateParts, getWeekday } from '../../domain/calendar/isoDate';
 import { toMinguoYear } from '../../domain/calendar/minguoYear';
 
 const WEEKDAYS = ['日', '一', '二', '三', '四', '五', '六'];
@@ -25,6 +25,10 @@ function getDayPeriod(hour: number): string {
   if (hour < 12) return '上午';
   if (hour < 13) return '中午';
   return hour < 18 ? '下午' : '晚上';
+}
+
+function formatShortWeekday(weekday: number): string {
+  return `週${getItemAt(WEEKDAYS, weekday)}`;
 }
 
 function formatLunarMonth({ lunarMonth, isLeapMonth }: LunarMonthName): string {
@@ -60,7 +64,8 @@ export const zhTwDateFormat: DateFormat = {
     return `${year}年${month}月${day}日`;
   },
   formatWeekday: (weekday) => `星期${getItemAt(WEEKDAYS, weekday)}`,
-  formatShortWeekday: (weekday) => `週${getItemAt(WEEKDAYS, weekday)}`,
+  formatShortWeekday,
+  addShortWeekday: (dateText, date) => `${dateText} ${formatShortWeekday(getWeekday(date))}`,
   formatNarrowWeekday: (weekday) => getItemAt(WEEKDAYS, weekday),
   formatLunarMonth,
   formatLunarDay,

@@ -29,7 +29,7 @@ export const backupProblemStrings = defineTranslations(
       `「${guideTitle}」合起來會有 ${count} 樣，最多只能加 ${maxCount} 樣。請先刪掉 ${count - maxCount} 樣，再還原。`,
     exportAgain: '再匯出一次',
     chooseAgain: '重新選檔案',
-    nothingChanged: '手機裡的資料都沒有動。',
+    nothingChanged: '手機的資料都還在。',
   },
   {
     titles: {

@@ -96,7 +96,7 @@ export const dateSearchStrings = defineTranslations(
       formatNextMatch: (date: string) => `再往後，最近的好日子是\n${date}`,
       widenRange: '把期間延長到那天',
       moveRange: '改從那天開始找',
-      noLaterMatch: '往後也沒有符合的日子，少避幾個生肖再試試看。',
+      noLaterMatch: '往後也沒有符合的日子，請放寬條件再試試看。',
       relaxConditions: '放寬條件',
     },
   },
@@ -172,7 +172,7 @@ export const dateSearchStrings = defineTranslations(
     noResults: {
       title: 'No suitable date in this range',
       formatNextMatch: (date) => `The nearest later one is ${date}.`,
-      widenRange: 'Widen the range to it',
+      widenRange: 'Include that date',
       moveRange: 'Move the range to it',
       noLaterMatch: 'No later date fits either. Try fewer animals, or turn a filter off.',
       relaxConditions: 'Loosen the search',

@@ -18,7 +18,7 @@ export const familyDateEditorStrings = defineTranslations(
       householdWorship: '農曆哪一天拜',
     },
     calendarSystems: { lunar: '農曆', gregorian: '國曆' },
-    lunarHint: '只知道證件上的日期？請選「國曆」。',
+    lunarHint: '照證件填，請選「國曆」。',
     gregorianHint: '照證件上的日期填，年份用民國或西元都可以，會幫您換成農曆。',
     leapMonthHint: '沒有這個閏月的年份，就用平常的那個月。',
     yearLabels: { lunarBirthday: '出生年（可不填）', deathAnniversary: '過世那年（可不填）' },

@@ -36,7 +36,6 @@ export const familyDateStrings = defineTranslations(
     emptyTitle: '把家人的日子記下來',
     emptyMessage: '農曆生日、忌日、村裡的廟會，記一次就好，每年幫您算出國曆是哪一天。',
     formatLimitNotice: (maxCount: number) => `最多可以記 ${maxCount} 筆。要再新增，請先刪掉一筆。`,
-    formatNextDate: (date: string, weekday: string) => `${date} ${weekday}`,
     noNextDate: '只能查到 2100 年',
     day29Note: '這次以廿九代替',
     regularMonthNote: '這次不逢閏月',
@@ -66,7 +65,6 @@ export const familyDateStrings = defineTranslations(
     emptyMessage:
       'Enter a lunar birthday, a memorial day or your temple’s feast once, and see its Gregorian date every year.',
     formatLimitNotice: (maxCount) => `The limit is ${maxCount} dates. Delete one to add another.`,
-    formatNextDate: (date, weekday) => `${weekday}, ${date}`,
     noNextDate: 'Dates after 2100 are not covered',
     day29Note: 'On the 29th this time',
     regularMonthNote: 'In the regular month this time',

@@ -35,7 +35,7 @@ export const notificationStrings = defineTranslations(
       householdWorship: '記得準備供品和金紙',
     },
     openAppRequest: '請打開一次 App，後面的提醒才會繼續。',
-    test: { title: '通知沒問題', body: '拜拜的日子快到時，就會像這樣提醒你。' },
+    test: { title: '通知沒問題', body: '拜拜的日子快到時，就會像這樣提醒您。' },
   },
   {
     channelName: 'Worship and family reminders',

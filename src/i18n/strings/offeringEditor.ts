@@ -19,7 +19,7 @@ export const offeringEditorStrings = defineTranslations(
       empty: '請先填要買的東西。',
       tooLong: `最多 ${maxLength} 個字，請寫短一點。`,
       duplicate: '清單上已經有這一樣了。',
-      hiddenDuplicate: '這一樣隱藏了，請到下面打開。',
+      hiddenDuplicate: '這個項目已經隱藏，請到下面打開。',
       listFull: `最多自己加 ${maxCount} 樣，請先刪掉用不到的。`,
     }),
   },

@@ -14,7 +14,7 @@ export const offeringStrings = defineTranslations(
     undoReset: { label: '復原勾選', shortLabel: '復原' },
     resetAnnouncement: '勾選清除了，按錯可以復原',
     staleTitle: '要重新開始嗎？',
-    formatStaleMessage: (guideTitles: string) => `「${guideTitles}」的勾超過一星期了。`,
+    formatStaleMessage: (guideTitles: string) => `「${guideTitles}」上次打勾是一個多星期前。`,
     startAgain: '重新開始',
     keepTicks: '留著',
   },

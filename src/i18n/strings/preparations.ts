@@ -62,7 +62,7 @@ export const preparationStrings = defineTranslations(
     jieshen: 'Get fruit and sweets ready',
     kaigong: 'Get fruit and prosperity cakes ready',
     'wulu-caishen-birthday': 'Remember to buy sweets and fruit',
-    'tiangong-birthday': 'Get five fruits and Tiangong gold paper ready',
+    'tiangong-birthday': 'Get five fruits and Jade Emperor gold ready',
     yuanxiao: 'Remember to buy rice balls',
     tianchuan: 'Get sweet rice cake ready',
     touya: 'Get meat offerings and runbing rolls ready',

@@ -9,7 +9,7 @@ export const reminderSettingsStrings = defineTranslations(
     scheduledThrough: '提醒已經排到',
     scheduledThroughHint: '打開 App 就會往後排',
     openSettings: '手機的通知設定',
-    sendTest: '傳一則通知試試看',
+    sendTest: '傳通知試試',
     testResults: {
       sent: '傳出去了。沒看到的話，看看手機是不是開了勿擾模式。',
       denied: '手機沒有開通知，請先到手機的通知設定打開。',

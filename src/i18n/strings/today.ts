@@ -6,7 +6,7 @@ export const todayStrings = defineTranslations(
     previousDay: '前一天',
     nextDay: '後一天',
     returnToToday: '回到今天',
-    formatTaiwanDateNotice: (date: string) => `這裡顯示台灣的日期，台灣現在是${date}。`,
+    formatTaiwanDateNotice: (date: string) => `台灣現在是${date}，這裡顯示台灣的日期。`,
     clockErrorTitle: '手機的日期好像不對',
     clockErrorMessage:
       '這本農民曆只收錄 1900 到 2100 年。請到手機的設定調整日期，或自己選一天來看。',
@@ -44,7 +44,7 @@ export const todayStrings = defineTranslations(
     showAll: 'Show all',
     showFewer: 'Show fewer',
     formatShowAllLabel: (listName, count) => `Show all: ${listName}, ${count} more`,
-    formatDirectionGloss: () => 'Direction to avoid',
+    formatDirectionGloss: () => 'Unlucky direction',
     hoursTitle: 'Auspicious hours',
     now: 'Now',
     spiritsTitle: 'Where the spirits are',

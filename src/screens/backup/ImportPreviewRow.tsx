@@ -26,7 +26,9 @@ export function ImportPreviewRow(props: ImportPreviewRowProps): ReactNode {
         <View style={styles.texts}>
           <Text isBold>{strings.storeNames[storeName]}</Text>
           <Text variant="caption" color="textSecondary">
-            {strings.formatFileCount(fileCount)}
+            {changeCount > fileCount
+              ? strings.defaultRulesNote
+              : strings.formatFileCount(fileCount)}
           </Text>
         </View>
         {changeCount > 0 ? (

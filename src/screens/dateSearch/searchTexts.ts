@@ -6,7 +6,7 @@ import type { AlmanacDay } from '../../domain/almanac/almanacDay';
 import { getSearchFlags, type SearchFlagId } from '../../domain/almanac/searchFlags';
 import type { SearchRange } from '../../domain/almanac/searchRange';
 import { BRANCHES } from '../../domain/calendar/ganzhi';
-import { getDateParts, getWeekday, type IsoDate } from '../../domain/calendar/isoDate';
+import { getDateParts, type IsoDate } from '../../domain/calendar/isoDate';
 import type { Language } from '../../domain/language';
 import { dateFormats } from '../../i18n/dates/dateFormats';
 import { almanacStrings } from '../../i18n/strings/almanac';
@@ -35,7 +35,7 @@ export function getFlagText(
 
 export function formatFullDate(date: IsoDate, language: Language): string {
   const format = dateFormats[language];
-  return `${format.formatDate(date)} ${format.formatShortWeekday(getWeekday(date))}`;
+  return format.addShortWeekday(format.formatDate(date), date);
 }
 
 /** Omits the years when both dates are in the year of `today`. */

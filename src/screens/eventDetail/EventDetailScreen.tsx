@@ -97,14 +97,20 @@ export function EventDetailScreen({
             title={shortName}
             subtitle={action}
           />
-        </Card>
-        <Card style={{ gap: 4 }}>
-          <Text variant="sectionTitle" role="heading">
-            {name}
-          </Text>
-          <Text>{description}</Text>
+          {riteDate !== undefined && riteDate >= today && (
+            <Text color="secondary" isBold style={{ marginTop: 4 }}>
+              {joinFacts([
+                format.formatMonthDay(riteDate),
+                format.formatCountdown(countDaysBetween(today, riteDate)),
+              ])}
+            </Text>
+          )}
         </Card>
         <RiteLinks guideIds={event.guideIds} date={riteDate} />
+        <SectionTitle text={name === shortName ? strings.aboutTitle : name} />
+        <Card>
+          <Text>{description}</Text>
+        </Card>
         <ReminderToggle event={event} />
         {eventDates.length > 0 && (
           <>

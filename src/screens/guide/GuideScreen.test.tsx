@@ -135,6 +135,17 @@ describe('the prayer', () => {
     ).toBeOnTheScreen();
   });
 
+  test('for another occasion of the same guide has that occasion’s date', async () => {
+    await renderGuide('yuanxiao', '2027-02-20');
+
+    expect(
+      screen.getByText('地官大帝在上，今天是農曆七月十五', {
+        exact: false,
+        normalizer: removeWordJoiners,
+      }),
+    ).toBeOnTheScreen();
+  });
+
   test('spells out the lunar date in English', async () => {
     await renderApp({ languageCode: 'en' });
     await press('Guides', 'tab');

@@ -1,9 +1,10 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Building from 'lucide-react-native/icons/building';
 import FireExtinguisher from 'lucide-react-native/icons/fire-extinguisher';
+import Play from 'lucide-react-native/icons/play';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Signpost from 'lucide-react-native/icons/signpost';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { AdviceSection } from './AdviceSection';
@@ -19,13 +20,13 @@ import { TableDiagram } from './TableDiagram';
 import { TimelineSection } from './TimelineSection';
 import type { LocalizedText } from '../../content/guide';
 import { getGuide } from '../../content/guides';
-import { findNextGuideDate } from '../../domain/worship/worshipEvents';
 import { commonStrings } from '../../i18n/strings/common';
 import { guideStrings } from '../../i18n/strings/guide';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useServices, useStores } from '../../store/appContext';
 import { useToday } from '../../store/useDevice';
 import { BelowFold } from '../../ui/BelowFold';
+import { Button } from '../../ui/Button';
 import { StackHeader } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
 import { OfferingChecklist } from '../../ui/OfferingChecklist';
@@ -46,11 +47,7 @@ export function GuideScreen({ navigation, route }: StackScreenProps<'Guide'>): R
   const note = useStore(useStores().persistent.guideNotes, (state) => state.records[guideId]);
 
   const guide = getGuide(guideId);
-  const fixedDate = useMemo(
-    () => (guide.hasFixedDate ? findNextGuideDate(guide.id, today) : null),
-    [guide, today],
-  );
-  const date = route.params.date ?? fixedDate ?? today;
+  const date = route.params.date ?? today;
   const editNote = (): void => navigation.navigate('GuideNote', { guideId });
   const localizeTexts = (texts: LocalizedText[]): string[] => texts.map((text) => text[language]);
 
@@ -72,6 +69,12 @@ export function GuideScreen({ navigation, route }: StackScreenProps<'Guide'>): R
         <FactsCard guide={guide} />
         {note !== undefined && <HouseholdNote note={note} onEdit={editNote} />}
         <Introduction guide={guide} />
+        <Button
+          variant="outlined"
+          icon={Play}
+          label={strings.startSteps}
+          onPress={() => navigation.navigate('GuideSteps', { guideId, date })}
+        />
         {guideId === 'kaigong' && (
           <OpeningDaysSection
             fromDate={date}
@@ -91,10 +94,7 @@ export function GuideScreen({ navigation, route }: StackScreenProps<'Guide'>): R
           <TableDiagram key={index} table={table} />
         ))}
         <BelowFold>
-          <StepsSection
-            steps={guide.steps}
-            onStart={() => navigation.navigate('GuideSteps', { guideId, date })}
-          />
+          <StepsSection steps={guide.steps} />
           <PapersSection guide={guide} />
           <PrayersSection prayers={guide.prayers} date={date} />
           <AdviceSection

@@ -78,5 +78,5 @@ export function PaperSetCard({ recipient, paperIds }: PaperSetCardProps): ReactN
 const styles = StyleSheet.create({
   card: { gap: 4 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 12 },
-  cell: { alignItems: 'center', justifyContent: 'flex-start', paddingHorizontal: 2 },
+  cell: { alignItems: 'center', justifyContent: 'flex-start', paddingHorizontal: 4 },
 });

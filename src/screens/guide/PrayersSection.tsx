@@ -20,9 +20,10 @@ export function PrayersSection({ prayers, date }: PrayersSectionProps): ReactNod
   const strings = useStrings(guideStrings);
   const { joinSentences } = useStrings(speechStrings);
   const format = useStrings(dateFormats);
-  const dateHints = isSupportedDate(date)
-    ? [strings.formatPrayerDateHint(format.formatMonthDay(date))]
-    : [];
+  const dateHints =
+    isSupportedDate(date) && prayers.some((prayer) => prayer.eventId === undefined)
+      ? [strings.formatPrayerDateHint(format.formatMonthDay(date))]
+      : [];
   return (
     <>
       <SectionTitle text={strings.prayersTitle} />

@@ -1,10 +1,8 @@
-import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { GuideStep } from '../../content/guide';
 import { guideStrings } from '../../i18n/strings/guide';
-import { Button } from '../../ui/Button';
 import { ListCard } from '../../ui/Card';
 import { CardText } from '../../ui/CardText';
 import { RoundBadge } from '../../ui/RoundBadge';
@@ -14,14 +12,13 @@ import { useTheme } from '../../ui/useTheme';
 
 interface StepsSectionProps {
   steps: GuideStep[];
-  onStart: () => void;
 }
 
 const BADGE_DIAMETER = 34;
 const BADGE_GAP = 12;
 const TITLE_INDENT = BADGE_DIAMETER + BADGE_GAP;
 
-export function StepsSection({ steps, onStart }: StepsSectionProps): ReactNode {
+export function StepsSection({ steps }: StepsSectionProps): ReactNode {
   const language = useLanguage();
   const strings = useStrings(guideStrings);
   const { isLargeText } = useTheme();
@@ -29,7 +26,6 @@ export function StepsSection({ steps, onStart }: StepsSectionProps): ReactNode {
   return (
     <>
       <SectionTitle text={strings.stepsTitle} />
-      <Button variant="outlined" icon={Play} label={strings.startSteps} onPress={onStart} />
       <ListCard>
         {steps.map(({ title, detail }, index) => (
           <View key={index} accessible style={styles.step}>

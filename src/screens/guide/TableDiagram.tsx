@@ -7,6 +7,7 @@ import Svg, { Path } from 'react-native-svg';
 import { formatTableItem } from './formatTableItem';
 import { TableItemCell } from './TableItemCell';
 import type { OfferingTable, TableItem } from '../../content/guide';
+import { preventLineBreak } from '../../i18n/preventLineBreak';
 import { commonStrings } from '../../i18n/strings/common';
 import { guideStrings } from '../../i18n/strings/guide';
 import { speechStrings } from '../../i18n/strings/speech';
@@ -53,12 +54,12 @@ export function TableDiagram({ table }: { table: OfferingTable }): ReactNode {
       : strings.formatTableRow(rowIndex + 1);
   }
 
-  function describeRow(row: TableItem[], rowIndex: number): string {
-    const items = row.map((item) => formatTableItem(item, language));
+  function describeRow(items: string[], rowIndex: number): string {
     return strings.formatLabelledText(getRowName(rowIndex), joinItems(items));
   }
 
-  const rowDescriptions = rows.map(describeRow);
+  const itemTextRows = rows.map((row) => row.map((item) => formatTableItem(item, language)));
+  const rowDescriptions = itemTextRows.map(describeRow);
   return (
     <Card style={styles.card}>
       {title && <CardText text={title[language]} variant="rowTitle" role="heading" isCentered />}
@@ -100,8 +101,8 @@ export function TableDiagram({ table }: { table: OfferingTable }): ReactNode {
       </View>
       {isLargeText && (
         <View aria-hidden style={styles.card}>
-          {rowDescriptions.map((description) => (
-            <CardText key={description} text={description} />
+          {itemTextRows.map((items, rowIndex) => (
+            <CardText key={rowIndex} text={describeRow(items.map(preventLineBreak), rowIndex)} />
           ))}
         </View>
       )}

@@ -6,13 +6,15 @@ import { Card } from '../../ui/Card';
 import { CardText } from '../../ui/CardText';
 import { Censer } from '../../ui/Censer';
 import { useStrings } from '../../ui/useLanguage';
+import { useTheme } from '../../ui/useTheme';
 
 export function FinishedView(): ReactNode {
   const strings = useStrings(guideStepsStrings);
+  const { isLargeText } = useTheme();
   return (
     <>
       <Card tone="primary" style={styles.card}>
-        <Censer size={144} />
+        {!isLargeText && <Censer size={144} />}
         <CardText
           text={strings.finishedTitle}
           variant="display"

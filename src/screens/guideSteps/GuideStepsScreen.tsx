@@ -1,5 +1,5 @@
-import Square from 'lucide-react-native/icons/square';
 import Volume2 from 'lucide-react-native/icons/volume-2';
+import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useState, type ReactNode } from 'react';
 
 import { FinishedView } from './FinishedView';
@@ -56,7 +56,7 @@ export function GuideStepsScreen({ navigation, route }: StackScreenProps<'GuideS
           {speech.isSpeaking ? (
             <IconButton
               label={stopReading}
-              icon={Square}
+              icon={VolumeX}
               variant="filled"
               onPress={speech.stopSpeaking}
             />

@@ -106,7 +106,7 @@ describe('adding an item', () => {
     ['31 characters', '糖'.repeat(31), '最多 30 個字，請寫短一點。'],
     ['a bundled name', '水果', '清單上已經有這一樣了。'],
     ['a custom name in another case and width', 'ｙａｋｕｌｔ', '清單上已經有這一樣了。'],
-    ['a hidden name', '米酒', '這一樣隱藏了，請到下面打開。'],
+    ['a hidden name', '米酒', '這個項目已經隱藏，請到下面打開。'],
   ])('rejects %s and keeps the text', async (_description, text, expectedMessage) => {
     const services = await openEditor({
       customOfferings: createCustomOfferings('dijizhu', ['Yakult']),

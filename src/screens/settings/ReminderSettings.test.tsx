@@ -31,7 +31,7 @@ test('shows the date that reminders are scheduled through', async () => {
 test('the test button asks for the permission and shows a notification at once', async () => {
   const { notifications } = await openSettings({ notifications: { permission: 'undetermined' } });
 
-  await pressAndSync('傳一則通知試試看');
+  await pressAndSync('傳通知試試');
 
   expect(notifications.listDelivered().map(({ title }) => title)).toEqual(['通知沒問題']);
 });
@@ -42,7 +42,7 @@ test.each([
 ])('with %j the test button says why nothing arrived', async (notifications, expectedText) => {
   await openSettings({ notifications });
 
-  await pressAndSync('傳一則通知試試看');
+  await pressAndSync('傳通知試試');
 
   expect(screen.getByRole('alert')).toHaveTextContent(expectedText);
 });
@@ -50,7 +50,7 @@ test.each([
 test('the test notification leaves a full schedule intact', async () => {
   const { notifications } = await openSettings({ rules: [createRule()] });
 
-  await pressAndSync('傳一則通知試試看');
+  await pressAndSync('傳通知試試');
 
   expect(notifications.listDelivered()).toHaveLength(1);
   expect(notifications.listPending()).toHaveLength(64);

@@ -15,6 +15,7 @@ import { ListCard } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { NotificationPermissionBanner } from '../../ui/NotificationPermissionBanner';
 import { SectionTitle } from '../../ui/SectionTitle';
+import { Text } from '../../ui/Text';
 import { useStrings } from '../../ui/useLanguage';
 import { ValueRow } from '../../ui/ValueRow';
 
@@ -52,11 +53,16 @@ export function ReminderSettings(): ReactNode {
           <ValueRow name={strings.permission} value={strings.permissions[permission]} />
         )}
         {isGranted && !hasFailed && lastScheduledThrough !== null && (
-          <ValueRow
-            name={strings.scheduledThrough}
-            gloss={strings.scheduledThroughHint}
-            value={formatDate(lastScheduledThrough)}
-          />
+          <View>
+            <ValueRow name={strings.scheduledThrough} value={formatDate(lastScheduledThrough)} />
+            <Text
+              variant="caption"
+              color="textSecondary"
+              style={{ marginTop: -8, marginBottom: 12 }}
+            >
+              {strings.scheduledThroughHint}
+            </Text>
+          </View>
         )}
         <View style={styles.actions}>
           {/* iOS lists an app's notification settings only after its first prompt. */}

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Square from 'lucide-react-native/icons/square';
 import Volume2 from 'lucide-react-native/icons/volume-2';
+import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -35,13 +35,17 @@ export function DayHeader(props: DayHeaderProps): ReactNode {
   const { goToDate } = useStrings(calendarStrings);
   const { joinFacts } = useStrings(commonStrings);
   const format = useStrings(dateFormats);
-  // In the stacked layout, DateBlock shows the month and the years.
+  // In the stacked layout, DateDetails shows the years.
   const isStacked = useIsDayStacked();
 
   const { year } = getDateParts(date);
   const monthDay = format.formatMonthDay(date);
   const todayTitle = isStacked ? strings.today : joinFacts([monthDay, strings.today]);
   const title = isToday ? todayTitle : monthDay;
+  const stackedSubtitle = isToday ? monthDay : null;
+  const subtitle = isStacked
+    ? stackedSubtitle
+    : joinFacts([`${year}`, format.formatMinguoYear(year)]);
 
   return (
     <View style={styles.row}>
@@ -60,9 +64,15 @@ export function DayHeader(props: DayHeaderProps): ReactNode {
         <Text variant="rowTitle" maxFontSize={isStacked ? 24 : 20} isCentered>
           {title}
         </Text>
-        {!isStacked && (
-          <Text variant="caption" color="textSecondary" isCentered style={styles.years}>
-            {joinFacts([`${year}`, format.formatMinguoYear(year)])}
+        {subtitle !== null && (
+          <Text
+            variant="caption"
+            color="textSecondary"
+            maxFontSize={17}
+            isCentered
+            style={styles.subtitle}
+          >
+            {subtitle}
           </Text>
         )}
       </Pressable>
@@ -74,7 +84,7 @@ export function DayHeader(props: DayHeaderProps): ReactNode {
       />
       <IconButton
         label={isSpeaking ? stopReading : readAloud}
-        icon={isSpeaking ? Square : Volume2}
+        icon={isSpeaking ? VolumeX : Volume2}
         variant={isSpeaking ? 'filled' : 'outlined'}
         onPress={onToggleSpeech}
       />
@@ -85,5 +95,5 @@ export function DayHeader(props: DayHeaderProps): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   title: { flex: 1 },
-  years: { marginTop: -5 },
+  subtitle: { marginTop: -5 },
 });

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { ActivityList } from './ActivityList';
 import { composeDaySpeech } from './composeDaySpeech';
 import { DateBlock } from './DateBlock';
+import { DateDetails } from './DateDetails';
 import { DayFactsCard } from './DayFactsCard';
 import { DayHeader } from './DayHeader';
 import { FamilyClashNote } from './FamilyClashNote';
@@ -106,6 +107,7 @@ export function DayView({ date, onSelectDate }: DayViewProps): ReactNode {
               list="unfavourable"
               isWorshipDay={isWorshipDay}
             />
+            <DateDetails day={day} />
           </Card>
           <DayFactsCard day={day} />
           <FamilyClashNote day={day} />

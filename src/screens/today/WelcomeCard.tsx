@@ -29,6 +29,7 @@ export function WelcomeCard(): ReactNode {
 
   return (
     <>
+      {enabledRule && <NotificationPermissionBanner />}
       <Card style={styles.card}>
         <View style={styles.titleRow}>
           <Text role="heading" isBold maxFontSize={28} style={styles.title}>
@@ -72,7 +73,6 @@ export function WelcomeCard(): ReactNode {
           </View>
         )}
       </Card>
-      {enabledRule && <NotificationPermissionBanner />}
     </>
   );
 }

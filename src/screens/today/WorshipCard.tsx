@@ -11,6 +11,7 @@ import type { IsoDate } from '../../domain/calendar/isoDate';
 import type { WorshipSummary } from '../../domain/worship/worshipDays';
 import { getWorshipEvents, type WorshipEvent } from '../../domain/worship/worshipEvents';
 import { dateFormats } from '../../i18n/dates/dateFormats';
+import { preventLineBreak } from '../../i18n/preventLineBreak';
 import { commonStrings } from '../../i18n/strings/common';
 import { worshipStrings } from '../../i18n/strings/worship';
 import { Card } from '../../ui/Card';
@@ -34,8 +35,8 @@ export function WorshipCard({ date, isToday, summary }: WorshipCardProps): React
   const { joinItems } = useStrings(commonStrings);
   const monthDay = useStrings(dateFormats).formatMonthDay(date);
 
-  function formatNames(events: WorshipEvent[]): string {
-    return joinItems(events.map((event) => getEventText(event.id, language).shortName));
+  function listNames(events: WorshipEvent[]): string[] {
+    return events.map((event) => getEventText(event.id, language).shortName);
   }
 
   /** Opens the event when `eventDate` has only one, and the list of its events otherwise. */
@@ -61,7 +62,7 @@ export function WorshipCard({ date, isToday, summary }: WorshipCardProps): React
   }
 
   function renderSecondaryRow(): ReactNode {
-    const text = strings.formatSecondaryEvents(formatNames(secondaryEvents), isToday);
+    const text = strings.formatSecondaryEvents(joinItems(listNames(secondaryEvents)), isToday);
     return (
       <>
         <Divider color="dividerOnPrimary" />
@@ -81,7 +82,11 @@ export function WorshipCard({ date, isToday, summary }: WorshipCardProps): React
         <WorshipDayBlock
           worshipDay={worshipDay}
           heading={isToday ? strings.todayHeading : strings.formatDateHeading(monthDay)}
-          sameDayNames={formatNames([...worshipDay.primaryEvents.slice(1), ...secondaryEvents])}
+          sameDayNames={joinItems(
+            listNames([...worshipDay.primaryEvents.slice(1), ...secondaryEvents]).map(
+              preventLineBreak,
+            ),
+          )}
           isFeastBeforeTouya={isFeastBeforeTouya}
           onOpenEvents={() => openEvents(date)}
         />
