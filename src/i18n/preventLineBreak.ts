@@ -12,3 +12,8 @@ export function preventLineBreak(text: string): string {
     /[\u4E00-\u9FFF]/.test(text) && estimateEmWidth(text) <= MAX_PHRASE_EM_WIDTH;
   return isShortChinesePhrase ? [...text.replaceAll(' ', NO_BREAK_SPACE)].join(WORD_JOINER) : text;
 }
+
+/** Makes facts joined with ・ wrap only between each other. Returns other text as is. */
+export function keepFactsWhole(text: string): string {
+  return text.includes('・') ? text.split('・').map(preventLineBreak).join('・') : text;
+}

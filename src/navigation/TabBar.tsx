@@ -36,7 +36,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const isChinese = useLanguage() === 'zh-TW';
   const tabWidth = (useContentWidth() + 2 * SCREEN_MARGIN) / state.routes.length;
   const maxFontSize = Math.min(
-    ...Object.values(labels).map((label) => getFittingFontSize(label, tabWidth)),
+    ...Object.values(labels).map((label) =>
+      getFittingFontSize(label, isChinese ? tabWidth - 16 : tabWidth),
+    ),
   );
 
   return (

@@ -27,6 +27,9 @@ interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Keeps a footer button's label on one line at the largest text size. */
+const MAX_LABEL_FONT_SIZE = 30;
+
 export function Button(props: ButtonProps): ReactNode {
   const { label, onPress, icon, variant = 'filled', disabled, style } = props;
   const { colors, borderWidth } = useTheme();
@@ -45,7 +48,13 @@ export function Button(props: ButtonProps): ReactNode {
       ]}
     >
       {icon && <Icon source={icon} color={content} size={20} />}
-      <Text variant={isPill ? 'label' : 'body'} color={content} isBold isCentered>
+      <Text
+        variant={isPill ? 'label' : 'body'}
+        color={content}
+        isBold
+        isCentered
+        maxFontSize={MAX_LABEL_FONT_SIZE}
+      >
         {label}
       </Text>
     </Pressable>

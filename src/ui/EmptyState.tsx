@@ -5,6 +5,7 @@ import { Button } from './Button';
 import { Card } from './Card';
 import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
+import { useIsShortWindow } from './useIsShortWindow';
 import { useTone } from './useTone';
 import { RADIUS } from '../theme/metrics';
 
@@ -17,11 +18,14 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
   const { tintStyle } = useTone('accent');
+  const isShortWindow = useIsShortWindow();
   return (
     <Card style={styles.card}>
-      <View style={[styles.iconBackground, tintStyle]}>
-        <Icon source={icon} color="accent" size={36} />
-      </View>
+      {!isShortWindow && (
+        <View style={[styles.iconBackground, tintStyle]}>
+          <Icon source={icon} color="accent" size={36} />
+        </View>
+      )}
       <Text variant="sectionTitle" role="heading" isCentered>
         {title}
       </Text>
@@ -34,7 +38,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 8, paddingTop: 28 },
-  iconBackground: { alignSelf: 'center', padding: 20, borderRadius: RADIUS.round },
+  card: { gap: 8 },
+  iconBackground: { alignSelf: 'center', marginTop: 12, padding: 20, borderRadius: RADIUS.round },
   action: { marginTop: 12 },
 });

@@ -10,7 +10,6 @@ import { useCardContentWidth } from './useContentWidth';
 import { useLanguage, useStrings } from './useLanguage';
 import { useTheme } from './useTheme';
 import type { Tone } from './useTone';
-import { preventLineBreak } from '../i18n/preventLineBreak';
 import { commonStrings } from '../i18n/strings/common';
 import { getFittingFontSize } from '../theme/typography';
 
@@ -39,6 +38,7 @@ export function ListRow(props: ListRowProps): ReactNode {
   const { isLargeText } = useTheme();
   const isCompactTitle = useLanguage() === 'en' || isSecondary;
   const textWidth = useCardContentWidth() - TRAILING_WIDTH - (leading ? MAX_LEADING_WIDTH : 0);
+  const maxTitleFontSize = getFittingFontSize(title, textWidth);
   const phrases = [leadingLabel, title, subtitle, pill?.text].filter((text) => text !== undefined);
   return (
     <Pressable
@@ -52,7 +52,7 @@ export function ListRow(props: ListRowProps): ReactNode {
           <Text
             variant={isCompactTitle ? 'body' : 'rowTitle'}
             isBold={!isSecondary}
-            maxFontSize={getFittingFontSize(title, textWidth)}
+            maxFontSize={maxTitleFontSize}
           >
             {title}
           </Text>
@@ -60,9 +60,9 @@ export function ListRow(props: ListRowProps): ReactNode {
             <Text
               variant="caption"
               color="textSecondary"
-              maxFontSize={getFittingFontSize(subtitle, textWidth)}
+              maxFontSize={Math.min(getFittingFontSize(subtitle, textWidth), maxTitleFontSize)}
             >
-              {isLargeText ? subtitle.split('・').map(preventLineBreak).join('・') : subtitle}
+              {subtitle}
             </Text>
           )}
         </View>

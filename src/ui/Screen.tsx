@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type PropsWithChildren, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column } from './Column';
+import { useIsShortWindow } from './useIsShortWindow';
 import { ScrollingHeaderContext } from './useScrollingHeader';
 import { useTheme } from './useTheme';
 
@@ -14,13 +15,10 @@ interface ScreenProps extends PropsWithChildren {
   footer?: ReactNode;
 }
 
-/** The window height, at text scale 1, below which a fixed header leaves too little room. */
-const MIN_HEIGHT_FOR_FIXED_HEADER = 450;
-
 /** Keeps a ScrollBody or ListBody clear of the safe areas and the keyboard. */
 export function Screen({ header, footer, children }: ScreenProps): ReactNode {
-  const { colors, borderWidth, textScale } = useTheme();
-  const isHeaderFixed = useWindowDimensions().height >= MIN_HEIGHT_FOR_FIXED_HEADER * textScale;
+  const { colors, borderWidth } = useTheme();
+  const isHeaderFixed = !useIsShortWindow();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const paddingBottom = isAboveTabBar ? 0 : insets.bottom;

@@ -48,5 +48,11 @@ export function SegmentedControl<Value extends string>(
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', borderRadius: RADIUS.button },
-  segment: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: 8, borderRadius: RADIUS.chip },
+  segment: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    paddingHorizontal: 8,
+    paddingVertical: 6,
+    borderRadius: RADIUS.chip,
+  },
 });

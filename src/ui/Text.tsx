@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useTheme } from './useTheme';
+import { keepFactsWhole } from '../i18n/preventLineBreak';
 import type { ColorName } from '../theme/colors';
 import { getFontStyle, type TextVariant } from '../theme/typography';
 
@@ -22,9 +23,10 @@ export function Text({
   isCentered,
   maxFontSize,
   style,
+  children,
   ...textProps
 }: TextProps): ReactNode {
-  const { colors, textScale } = useTheme();
+  const { colors, textScale, isLargeText } = useTheme();
   return (
     <NativeText
       {...textProps}
@@ -35,6 +37,8 @@ export function Text({
         isCentered && { textAlign: 'center' },
         style,
       ]}
-    />
+    >
+      {isLargeText && typeof children === 'string' ? keepFactsWhole(children) : children}
+    </NativeText>
   );
 }

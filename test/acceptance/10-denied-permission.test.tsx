@@ -22,7 +22,7 @@ test('a rule can be enabled while notifications are denied', async () => {
 test('a banner explains it and links to the system settings', async () => {
   const { notifications } = await enableRuleWhileDenied();
 
-  await press('去手機設定打開');
+  await press('去設定打開');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/手機沒有開通知/);
   expect(notifications.openedSettings).toEqual(['app']);

@@ -19,7 +19,7 @@ export const guideStrings = defineTranslations(
     formatKindCount: (label: string, count: number) => `${label} ${count} 樣`,
     tableOrder: '每排由左到右',
     stepsTitle: '步驟',
-    startSteps: '一步一步帶我拜',
+    startSteps: '一步一步拜',
     papersTitle: '金紙',
     regionLabel: '地區',
     burningOrder: { only: '只燒這種', first: '先燒', middle: '再燒', last: '最後' },

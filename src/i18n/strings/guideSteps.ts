@@ -10,7 +10,7 @@ export const guideStepsStrings = defineTranslations(
     finish: '拜好了',
     finishedTitle: '圓滿完成',
     finishedWish: '祝闔家平安',
-    finishedAdvice: '離開前，再看一次香、蠟燭和金爐的火都熄了沒有。',
+    finishedAdvice: '離開前，請確認香、蠟燭和金爐的火都熄了。',
     returnToGuide: '回到指南',
   },
   {

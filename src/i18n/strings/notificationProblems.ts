@@ -10,7 +10,7 @@ export const notificationProblemStrings = defineTranslations(
     denied: {
       title: '手機沒有開通知',
       message: '提醒都還在，但時間到了不會響。',
-      action: '去手機設定打開',
+      action: '去設定打開',
     },
     failed: {
       title: '有些提醒沒排好',

@@ -36,7 +36,7 @@ export const settingsStrings = defineTranslations(
     language: 'Language 語言',
     languages: { system: 'System', 'zh-TW': '中文', en: 'English' },
     householdTitle: 'Our household keeps',
-    householdHint: 'Days that are off leave the countdown, and stay in the calendar.',
+    householdHint: 'Days you switch off are not counted down, but stay in the calendar.',
     first15: '1st and 15th',
     first15Hint: 'For the deities and ancestors at home.',
     feastDays: '2nd and 16th',

@@ -31,7 +31,7 @@ async function openBackup(recordsByKey = {}) {
 
 async function pickFile(services, file = createPickedFile(SAMPLE_TEXT)) {
   services.backupFiles.pickedFile = file;
-  await press('從備份檔還原');
+  await press('還原備份檔');
 }
 
 async function exportBackup(services) {
@@ -131,7 +131,7 @@ describe('the preview', () => {
     await press('先不要');
 
     expect(getUserItems(services)).toEqual({});
-    expect(screen.getByRole('button', { name: '從備份檔還原' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: '還原備份檔' })).toBeOnTheScreen();
   });
 
   test.each([
@@ -151,7 +151,7 @@ test('cancelling the picker shows no message', async () => {
   await pickFile(await openBackup(), null);
 
   expect(screen.queryByRole('alert')).toBeNull();
-  expect(screen.getByRole('button', { name: '從備份檔還原' })).toBeEnabled();
+  expect(screen.getByRole('button', { name: '還原備份檔' })).toBeEnabled();
 });
 
 const FULL_OFFERING_LIST = Object.fromEntries(
@@ -244,7 +244,7 @@ describe('while a store is not read', () => {
     await navigateToBackup();
 
     expect(screen.getByText(/現在備份會不完整/)).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /匯出備份檔|從備份檔還原/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: /匯出備份檔|還原備份檔/ })).toBeNull();
   });
 
   test('a failed read blocks them until a retry succeeds', async () => {

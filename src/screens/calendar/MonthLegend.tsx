@@ -30,6 +30,6 @@ export function MonthLegend({ hasFamilyDates }: { hasFamilyDates: boolean }): Re
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 20 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 12 },
   item: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

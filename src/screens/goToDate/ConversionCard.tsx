@@ -5,7 +5,6 @@ import { getAlmanacDay } from '../../domain/almanac/almanacDay';
 import type { CalendarSystem } from '../../domain/calendar/dateInput';
 import { getDateParts, getWeekday, type IsoDate } from '../../domain/calendar/isoDate';
 import { dateFormats } from '../../i18n/dates/dateFormats';
-import { preventLineBreak } from '../../i18n/preventLineBreak';
 import { almanacStrings } from '../../i18n/strings/almanac';
 import { commonStrings } from '../../i18n/strings/common';
 import { dateInputStrings } from '../../i18n/strings/dateInput';
@@ -49,8 +48,8 @@ export function ConversionCard({ date, inputSystem }: ConversionCardProps): Reac
   function renderDate(system: CalendarSystem): ReactNode {
     return (
       <View accessible aria-live="polite">
-        <Text variant="label" color="secondary">
-          {joinFacts([calendarSystems[system], ...texts[system].facts.map(preventLineBreak)])}
+        <Text variant="label" color="secondary" maxFontSize={22}>
+          {joinFacts([calendarSystems[system], ...texts[system].facts])}
         </Text>
         <Text
           variant={system === inputSystem ? 'sectionTitle' : 'display'}

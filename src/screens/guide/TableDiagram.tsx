@@ -33,6 +33,9 @@ const TABLE_FRONT = 'M14 0h292v24h-12q0-15-16-15h-92q-12 0-26 7-14-7-26-7H42q-16
  * Draws an offering table as the worshipper sees it. The labels cannot grow beyond their cells,
  * so at a large text size the text alternative is shown too.
  */
+/** At large text the rows are also listed in full below the table. */
+const MAX_LABEL_FONT_SIZE = 18;
+
 export function TableDiagram({ table }: { table: OfferingTable }): ReactNode {
   const language = useLanguage();
   const strings = useStrings(guideStrings);
@@ -45,7 +48,10 @@ export function TableDiagram({ table }: { table: OfferingTable }): ReactNode {
   const getCellWidth = (row: TableItem[]): number =>
     Math.floor((tableWidth - 2 * TABLE_INSET) / Math.max(row.length, MIN_COLUMN_COUNT));
   const getMaxFontSize = (row: TableItem[]): number =>
-    Math.min(...row.map(({ label }) => getFittingFontSize(label[language], getCellWidth(row) - 4)));
+    Math.min(
+      MAX_LABEL_FONT_SIZE,
+      ...row.map(({ label }) => getFittingFontSize(label[language], getCellWidth(row) - 4)),
+    );
 
   function getRowName(rowIndex: number): string {
     if (rowIndex === 0) return strings.tableRows.far;

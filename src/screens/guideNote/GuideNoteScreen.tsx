@@ -42,7 +42,12 @@ export function GuideNoteScreen({ route }: StackScreenProps<'GuideNote'>): React
   return (
     <Screen
       header={<StackHeader title={strings.title} />}
-      footer={<Button label={save} onPress={saveNote} disabled={isTooLong} />}
+      footer={
+        <>
+          {isTooLong && <FieldError message={strings.formatTooLong(excessLength)} />}
+          <Button label={save} onPress={saveNote} disabled={isTooLong} />
+        </>
+      }
     >
       <ScrollBody>
         <CardText text={getGuide(guideId).title[language]} isBold />
@@ -60,7 +65,6 @@ export function GuideNoteScreen({ route }: StackScreenProps<'GuideNote'>): React
         <Text variant="caption" color="textSecondary" style={{ textAlign: 'right' }}>
           {strings.formatLength(noteLength, MAX_GUIDE_NOTE_LENGTH)}
         </Text>
-        {isTooLong && <FieldError message={strings.formatTooLong(excessLength)} />}
         {savedNote !== '' && (
           <Text variant="caption" color="textSecondary">
             {strings.deletionHint}

@@ -7,7 +7,7 @@ async function startSteps({ hasVoice = true } = {}) {
   const services = await renderApp();
   services.speech.hasVoice = hasVoice;
   await openGuide('dijizhu');
-  await press('一步一步帶我拜');
+  await press('一步一步拜');
   return services;
 }
 

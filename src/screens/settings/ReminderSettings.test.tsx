@@ -17,7 +17,7 @@ test.each([
 test('opens the system settings', async () => {
   const { notifications } = await openSettings();
 
-  await press('手機的通知設定');
+  await press('手機通知設定');
 
   expect(notifications.openedSettings).toEqual(['app']);
 });

@@ -58,7 +58,9 @@ export function HoursSection({ day, isToday }: HoursSectionProps): ReactNode {
             >
               <View style={styles.texts}>
                 <Text variant="sectionTitle">{name}</Text>
-                <Text color="textSecondary">{clockTimes}</Text>
+                <Text color="textSecondary" maxFontSize={28}>
+                  {clockTimes}
+                </Text>
                 {isCurrent && (
                   <Text variant="label" color="accent">
                     {strings.now}

@@ -78,5 +78,5 @@ export function fitWorshipLines(context: LayoutContext, bounds: Dimensions): str
       lines.length * MIN_LINE_HEIGHT <= bounds.height &&
       lines.every((line) => fitsWidth(line, bounds.width)),
   );
-  return fittingLines ?? [countdown];
+  return fittingLines ?? [commonStrings[language].tabs.Today];
 }

@@ -72,7 +72,7 @@ test('preparing 尾牙, from the notification to the market to the altar', async
 
   await app.press(/^尾牙/);
   await app.checkScreen('journey-weiya-6-guide');
-  await app.press('一步一步帶我拜');
+  await app.press('一步一步拜');
   await app.checkScreen('journey-weiya-7-first-step');
   for (let count = 0; count < 6; count += 1) await app.press('下一步');
   await app.press('拜好了');
@@ -148,7 +148,7 @@ test('restoring two birthdays and a death anniversary on a fresh install', async
   await app.launch({ ...FRESH_INSTALL, parameters: { backup: 'last-export' } });
   await openBackup(app);
   await app.checkScreen('journey-family-7-fresh-install');
-  await app.press('從備份檔還原');
+  await app.press('還原備份檔');
   await app.checkScreen('journey-family-8-preview');
   await app.press('加到這支手機');
   await app.checkScreen('journey-family-9-restored');

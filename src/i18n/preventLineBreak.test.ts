@@ -1,0 +1,13 @@
+import { keepFactsWhole, preventLineBreak } from './preventLineBreak';
+
+test('joins the characters of a short Chinese phrase', () => {
+  expect(preventLineBreak('十六')).toBe('十\u2060六');
+});
+
+test.each(['Feb 8', '謝土地公，再拜地基主'])('leaves "%s" free to wrap', (text) => {
+  expect(preventLineBreak(text)).toBe(text);
+});
+
+test('facts stay free to wrap at their separator', () => {
+  expect(keepFactsWhole('沖牛・煞西')).toBe('沖\u2060牛・煞\u2060西');
+});
