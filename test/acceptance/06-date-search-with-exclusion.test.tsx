@@ -21,7 +21,7 @@ async function searchMovingInWithoutRat() {
 /** Reads the dates from the shared text, because the virtualised list renders only ten rows. */
 async function listResultDays({ sharing }) {
   await press('Share');
-  const dateTexts = sharing.sharedTexts[0].match(/^\w+ \d+, 2027/gm);
+  const dateTexts = sharing.sharedTexts[0].match(/(?<=^\w{3}, )\w+ \d+, 2027/gm);
   return dateTexts.map((text) => getAlmanacDay(new Date(`${text} UTC`).toISOString().slice(0, 10)));
 }
 

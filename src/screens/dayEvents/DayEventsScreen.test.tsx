@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { IGNORE_WORD_JOINERS } from '../../../test/support/ignoreWordJoiners';
 import { press, renderApp } from '../../../test/support/renderApp';
 
 /** Opens 中秋 2027 from two days before. */
@@ -13,7 +14,7 @@ test('a guide opens with the day’s date', async () => {
 
   await press('拜地基主，年節、入宅時拜');
 
-  expect(screen.getByText('農曆八月十五')).toBeOnTheScreen();
+  expect(screen.getByText('農曆八月十五', IGNORE_WORD_JOINERS)).toBeOnTheScreen();
 });
 
 test('opens the day’s shopping list', async () => {

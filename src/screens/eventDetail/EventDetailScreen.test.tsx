@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { IGNORE_WORD_JOINERS } from '../../../test/support/ignoreWordJoiners';
 import { press, renderApp, typeText } from '../../../test/support/renderApp';
 
 async function openEvent(name) {
@@ -41,7 +42,7 @@ test('a guide opens with the event’s date', async () => {
 
   await press(/^拜關聖帝君/);
 
-  expect(screen.getByText('農曆六月廿四')).toBeOnTheScreen();
+  expect(screen.getByText('農曆六月廿四', IGNORE_WORD_JOINERS)).toBeOnTheScreen();
 });
 
 test('opens the shopping list of the event’s date', async () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { IGNORE_WORD_JOINERS } from '../../../test/support/ignoreWordJoiners';
 import { openGuide } from '../../../test/support/openGuide';
 import { press, renderApp, restartApp } from '../../../test/support/renderApp';
 
@@ -7,10 +8,6 @@ async function renderGuide(guideId, date = '2027-01-23') {
   const services = await renderApp({ now: `${date}T10:00+08:00` });
   await openGuide(guideId);
   return services;
-}
-
-function removeWordJoiners(text) {
-  return text.replaceAll('\u2060', '');
 }
 
 function listPaperNames() {
@@ -123,7 +120,7 @@ describe('the prayer', () => {
     await renderGuide('dijizhu', date);
 
     expect(
-      screen.getByText(expectedText, { exact: false, normalizer: removeWordJoiners }),
+      screen.getByText(expectedText, { exact: false, ...IGNORE_WORD_JOINERS }),
     ).toBeOnTheScreen();
   });
 
@@ -131,7 +128,7 @@ describe('the prayer', () => {
     await renderGuide('duanwu', '2027-01-23');
 
     expect(
-      screen.getByText('今天是農曆五月初五端午節', { exact: false, normalizer: removeWordJoiners }),
+      screen.getByText('今天是農曆五月初五端午節', { exact: false, ...IGNORE_WORD_JOINERS }),
     ).toBeOnTheScreen();
   });
 
@@ -141,7 +138,7 @@ describe('the prayer', () => {
     expect(
       screen.getByText('地官大帝在上，今天是農曆七月十五', {
         exact: false,
-        normalizer: removeWordJoiners,
+        ...IGNORE_WORD_JOINERS,
       }),
     ).toBeOnTheScreen();
   });

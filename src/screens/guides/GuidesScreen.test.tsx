@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { IGNORE_WORD_JOINERS } from '../../../test/support/ignoreWordJoiners';
 import { press, renderApp, typeText } from '../../../test/support/renderApp';
 
 async function openLibrary(date = '2027-01-23') {
@@ -21,7 +22,7 @@ test('an upcoming guide opens with the date of its rite', async () => {
 
   await press('除夕，2月5日・週五，還有 13 天');
 
-  expect(screen.getAllByText('農曆十二月廿九')).toHaveLength(3);
+  expect(screen.getAllByText('農曆十二月廿九', IGNORE_WORD_JOINERS)).toHaveLength(3);
 });
 
 test('an upcoming guide names its event when the title does not', async () => {

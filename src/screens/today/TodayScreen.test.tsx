@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { IGNORE_WORD_JOINERS } from '../../../test/support/ignoreWordJoiners';
 import { press, renderApp, swipe } from '../../../test/support/renderApp';
 
 function renderOn(date, time = '10:00') {
@@ -19,7 +20,7 @@ describe('the top block', () => {
 
     await press('怎麼拜');
 
-    expect(screen.getByText(/^玉皇.*今天是農曆正月初九/)).toBeOnTheScreen();
+    expect(screen.getByText(/^玉皇.*今天是農曆正月初九/, IGNORE_WORD_JOINERS)).toBeOnTheScreen();
   });
 
   test('怎麼拜 lists the guides of a day with several', async () => {
