@@ -32,8 +32,7 @@ export function readSerifText(): string {
     ...interfacePaths.map((path) => readFileSync(path, 'utf8')),
     ...globSync('src/content/{zh-TW,en,guides}/*.json').flatMap(readContentTitles),
   ];
-  // The font's curly quotes are full-width. Without them, English falls back to the system's.
-  return texts.join('').replace(/[‘’“”]/g, '');
+  return texts.join('');
 }
 
 export async function generateSerifFont(): Promise<GeneratedFile> {

@@ -27,18 +27,26 @@ export function Text({
   ...textProps
 }: TextProps): ReactNode {
   const { colors, textScale, isLargeText } = useTheme();
+  const fontStyle = getFontStyle(variant, textScale, { isBold, maxFontSize });
+
+  function applyTypography(text: string): string {
+    // The serif font draws a curly apostrophe at the width of a Chinese character.
+    const fontText = fontStyle.fontFamily ? text.replaceAll('’', "'") : text;
+    return isLargeText ? keepFactsWhole(fontText) : fontText;
+  }
+
   return (
     <NativeText
       {...textProps}
       allowFontScaling={false}
       style={[
-        getFontStyle(variant, textScale, { isBold, maxFontSize }),
+        fontStyle,
         { color: colors[color], flexShrink: 1 },
         isCentered && { textAlign: 'center' },
         style,
       ]}
     >
-      {isLargeText && typeof children === 'string' ? keepFactsWhole(children) : children}
+      {typeof children === 'string' ? applyTypography(children) : children}
     </NativeText>
   );
 }
