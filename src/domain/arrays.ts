@@ -23,3 +23,7 @@ export function splitIntoRows<Item>(items: readonly Item[], rowLength: number): 
     items.slice(rowIndex * rowLength, (rowIndex + 1) * rowLength),
   );
 }
+
+export function indexById<Item extends { id: string }>(items: Item[]): Record<string, Item> {
+  return Object.fromEntries(items.map((item) => [item.id, item]));
+}

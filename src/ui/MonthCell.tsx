@@ -36,7 +36,7 @@ interface MonthCellProps extends PropsWithChildren {
 /** The part of the cell width that a caption cannot use. */
 export const CAPTION_INSET = 2;
 
-/** Of the cell width. The caption's keeps the two-character captions of adjacent cells apart. */
+/** Font size divided by cell width. MAX_CAPTION_SIZE_RATIO keeps adjacent captions apart. */
 const MAX_NUMBER_SIZE_RATIO = 0.62;
 const MAX_CAPTION_SIZE_RATIO = 0.4;
 

@@ -1,16 +1,16 @@
-interface ListenerSet<Arguments extends unknown[]> {
+interface ListenerSet {
   /** Returns a function that removes the listener. */
-  addListener(listener: (...values: Arguments) => void): () => void;
-  notifyListeners(...values: Arguments): void;
+  addListener(listener: () => void): () => void;
+  notifyListeners(): void;
 }
 
-export function createListenerSet<Arguments extends unknown[] = []>(): ListenerSet<Arguments> {
-  const listeners = new Set<(...values: Arguments) => void>();
+export function createListenerSet(): ListenerSet {
+  const listeners = new Set<() => void>();
   return {
     addListener(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    notifyListeners: (...values) => [...listeners].forEach((listener) => listener(...values)),
+    notifyListeners: () => [...listeners].forEach((listener) => listener()),
   };
 }

@@ -22,7 +22,7 @@ export const reminderStrings = defineTranslations(
     noNextReminder: '查不到下一次的日子',
     eventSection: '拜拜的提醒',
     familySection: '家人的提醒',
-    memorialSection: '忌日的提醒',
+    deathAnniversarySection: '忌日的提醒',
     familyDatesHint: '農曆生日、忌日、自家的拜拜',
     emptyTitle: '拜拜的日子，不怕忘記',
     emptyMessage: '初一、十五的前一天早上 8 點，手機會提醒您準備供品。',
@@ -53,7 +53,7 @@ export const reminderStrings = defineTranslations(
     noNextReminder: 'No next date found',
     eventSection: 'Worship days',
     familySection: 'Family',
-    memorialSection: 'Memorial days',
+    deathAnniversarySection: 'Memorial days',
     familyDatesHint: 'Lunar birthdays, memorial days and your own worship days',
     emptyTitle: 'Never miss a worship day',
     emptyMessage:

@@ -91,7 +91,7 @@ export function useBackupFlow(): BackupFlow {
     return previewMerge(userData, result.backup);
   }
 
-  async function saveBackup(backup: Backup): Promise<BackupState> {
+  async function importBackup(backup: Backup): Promise<BackupState> {
     // Merges again, because a notification can open an editor on top of the preview.
     const preview = previewMerge(userData, backup);
     if (preview.status !== 'previewing') return preview;
@@ -109,7 +109,7 @@ export function useBackupFlow(): BackupFlow {
     isBusy,
     exportBackup: () => void runTransition(shareBackup),
     pickBackup: () => void runTransition(previewPickedFile),
-    confirmImport: (backup) => void runTransition(() => saveBackup(backup)),
+    confirmImport: (backup) => void runTransition(() => importBackup(backup)),
     cancelImport: () => setState({ status: 'idle' }),
   };
 }

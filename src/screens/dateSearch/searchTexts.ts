@@ -51,7 +51,10 @@ export function formatResultsHeading(activityId: ActivityId, language: Language)
   return dateSearchStrings[language].results.formatHeading(name);
 }
 
-/** Lists the range and each active filter. It has no names, because it is set on red and shared. */
+/**
+ * Lists the range and each active filter. Omits family members' names, because the text is
+ * rendered on a `primary` card and included in the share text.
+ */
 export function listConditions(form: SearchForm, today: IsoDate, language: Language): string[] {
   const { results, filters } = dateSearchStrings[language];
   const { joinItems } = commonStrings[language];

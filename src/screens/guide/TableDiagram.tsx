@@ -29,13 +29,12 @@ const ICON_INDENT = 32;
 /** The apron and legs, in a box of 320 × 24 that stretches to the table's width. */
 const TABLE_FRONT = 'M14 0h292v24h-12q0-15-16-15h-92q-12 0-26 7-14-7-26-7H42q-16 0-16 15H14z';
 
+const MAX_LABEL_FONT_SIZE = 18;
+
 /**
  * Draws an offering table as the worshipper sees it. The labels cannot grow beyond their cells,
  * so at a large text size the text alternative is shown too.
  */
-/** At large text the rows are also listed in full below the table. */
-const MAX_LABEL_FONT_SIZE = 18;
-
 export function TableDiagram({ table }: { table: OfferingTable }): ReactNode {
   const language = useLanguage();
   const strings = useStrings(guideStrings);

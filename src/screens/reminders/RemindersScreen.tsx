@@ -26,7 +26,7 @@ export function RemindersScreen({ navigation }: StackScreenProps<'Reminders'>): 
   const { title: familyDatesTitle } = useStrings(familyDateStrings);
   const { ids } = useServices();
   const saveRule = useSaveReminderRule();
-  const { eventItems, familyItems, memorialItems } = useRuleSections();
+  const { eventItems, familyItems, deathAnniversaryItems } = useRuleSections();
   const hasEventRules = eventItems.length > 0;
 
   function addFirst15Rule(): void {
@@ -69,7 +69,7 @@ export function RemindersScreen({ navigation }: StackScreenProps<'Reminders'>): 
         sections={[
           { title: strings.eventSection, items: eventItems },
           { title: strings.familySection, items: [FAMILY_DATES_LINK, ...familyItems] },
-          { title: strings.memorialSection, items: memorialItems },
+          { title: strings.deathAnniversarySection, items: deathAnniversaryItems },
         ]}
         getItemKey={(item) => (item === FAMILY_DATES_LINK ? item : item.rule.id)}
         renderItem={(item) =>

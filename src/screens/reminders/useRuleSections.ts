@@ -26,7 +26,7 @@ interface RuleSections {
   eventItems: RuleItem[];
   /** Both are by next date, so a row keeps its position when it is switched. */
   familyItems: RuleItem[];
-  memorialItems: RuleItem[];
+  deathAnniversaryItems: RuleItem[];
 }
 
 /** Omits the rules whose event or family date no longer exists. */
@@ -51,9 +51,9 @@ export function useRuleSections(): RuleSections {
     return { rule, title, nextReminder: nextReminders.get(rule.id) };
   }
 
-  function listFamilyItems(isMemorial: boolean): RuleItem[] {
+  function listFamilyItems(isDeathAnniversary: boolean): RuleItem[] {
     return sortedFamilyDates
-      .filter(({ kind }) => (kind === 'deathAnniversary') === isMemorial)
+      .filter(({ kind }) => (kind === 'deathAnniversary') === isDeathAnniversary)
       .flatMap(({ id, name }) =>
         listFamilyDateRules(rules, id).map((rule) => createItem(rule, name)),
       );
@@ -65,6 +65,6 @@ export function useRuleSections(): RuleSections {
       .filter((rule) => listCoveredEvents(rule).length > 0)
       .map((rule) => createItem(rule, formatScope(rule))),
     familyItems: listFamilyItems(false),
-    memorialItems: listFamilyItems(true),
+    deathAnniversaryItems: listFamilyItems(true),
   };
 }

@@ -1,6 +1,7 @@
 import { addDays, getDateParts, type IsoDate } from '../../domain/calendar/isoDate';
 import { toGregorianDate } from '../../domain/calendar/lunarDate';
 import { clampToSupportedRange, MAX_YEAR } from '../../domain/calendar/supportedRange';
+import { listGuideIds } from '../../domain/worship/eventGuides';
 import { isPrimaryEvent, type WorshipPreferences } from '../../domain/worship/worshipDays';
 import {
   getWorshipEvents,
@@ -23,10 +24,9 @@ export interface RiteSelection {
 /** Keeps the first rite of each guide. */
 function createRiteSelection(rites: Rite[], allEvents: WorshipEvent[]): RiteSelection {
   const guideIds = rites.map(({ guideId }) => guideId);
-  const allGuideIds = new Set(allEvents.flatMap((event) => event.guideIds));
   return {
     rites: rites.filter(({ guideId }, index) => guideIds.indexOf(guideId) === index),
-    relatedGuideIds: [...allGuideIds].filter((guideId) => !guideIds.includes(guideId)),
+    relatedGuideIds: listGuideIds(allEvents).filter((guideId) => !guideIds.includes(guideId)),
   };
 }
 

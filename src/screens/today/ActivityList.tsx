@@ -58,7 +58,7 @@ export function ActivityList({ day, list, isWorshipDay = false }: ActivityListPr
   const columnSpans = activityIds.map((id) =>
     getChipColumnSpan(getTermText(id, language).label, columnWidth, textScale, language),
   );
-  // Three columns or fewer need a second row for 忌 to show more than one or two terms.
+  // With columnCount <= 2, 忌 needs a second row to show more than one term.
   const rowCount = columnCount > 2 ? collapsedRowCount : 2;
   const collapsedCount = countVisibleChips(columnSpans, columnCount, rowCount);
   const hiddenCount = activityIds.length - collapsedCount;

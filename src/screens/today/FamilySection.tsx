@@ -5,6 +5,7 @@ import { useMemo, type ReactNode } from 'react';
 
 import { addDays, countDaysBetween } from '../../domain/calendar/isoDate';
 import { listHouseholdOccurrences } from '../../domain/reminders/anniversary';
+import { YEARLY_WINDOW_DAYS } from '../../domain/reminders/reminders';
 import { dateFormats } from '../../i18n/dates/dateFormats';
 import { insertWordBreaks } from '../../i18n/insertWordBreaks';
 import { commonStrings } from '../../i18n/strings/common';
@@ -17,9 +18,6 @@ import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { useStrings } from '../../ui/useLanguage';
 
-/** The longest interval between two anniversaries: a lunar year with a leap month. */
-const MAX_LUNAR_YEAR_DAY_COUNT = 385;
-
 /** Links to the family dates, naming the next one after today, and to the reminders. */
 export function FamilySection(): ReactNode {
   const navigation = useNavigation();
@@ -30,11 +28,7 @@ export function FamilySection(): ReactNode {
   const familyDates = useRecordList(useStores().persistent.familyDates);
   const [nextOccurrence] = useMemo(
     () =>
-      listHouseholdOccurrences(
-        familyDates,
-        addDays(today, 1),
-        addDays(today, MAX_LUNAR_YEAR_DAY_COUNT),
-      ),
+      listHouseholdOccurrences(familyDates, addDays(today, 1), addDays(today, YEARLY_WINDOW_DAYS)),
     [familyDates, today],
   );
 

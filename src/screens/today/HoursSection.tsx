@@ -42,7 +42,7 @@ export function HoursSection({ day, isToday }: HoursSectionProps): ReactNode {
         {day.hours.map(({ branch, auspicious }, branchIndex) => {
           const name = almanac.formatHourName(branch);
           const clockTimes = format.formatDoubleHour(branchIndex);
-          const luck = auspicious ? 'auspicious' : 'inauspicious';
+          const ratingKey = auspicious ? 'auspicious' : 'inauspicious';
           const isCurrent = branch === currentBranch;
           return (
             <Pressable
@@ -50,7 +50,7 @@ export function HoursSection({ day, isToday }: HoursSectionProps): ReactNode {
               label={joinPhrases([
                 name,
                 clockTimes,
-                almanac[luck],
+                almanac[ratingKey],
                 ...(isCurrent ? [strings.now] : []),
               ])}
               onPress={() => openTerm('hours')}
@@ -69,11 +69,11 @@ export function HoursSection({ day, isToday }: HoursSectionProps): ReactNode {
               </View>
               {language === 'en' ? (
                 <Text variant="caption" color={auspicious ? 'accent' : 'text'} isBold={auspicious}>
-                  {almanac[luck]}
+                  {almanac[ratingKey]}
                 </Text>
               ) : (
                 <RoundBadge
-                  character={almanac[luck]}
+                  character={almanac[ratingKey]}
                   variant={auspicious ? 'accent' : 'outlined'}
                   diameter={isLargeText ? 40 : 32}
                 />

@@ -245,6 +245,15 @@ describe('reading aloud', () => {
     expect(speech.isSpeaking()).toBe(false);
   });
 
+  test('can start again once it has finished', async () => {
+    const { speech } = await renderOn('2027-01-23');
+    await press('唸給我聽');
+
+    await act(async () => speech.finishSpeaking());
+
+    expect(screen.getByRole('button', { name: '唸給我聽' })).toBeOnTheScreen();
+  });
+
   test('says so when the phone has no voice', async () => {
     const { speech } = await renderOn('2027-01-23');
     speech.hasVoice = false;

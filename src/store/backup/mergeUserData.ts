@@ -1,4 +1,5 @@
 import type { UserData, UserDataChanges } from './userData';
+import { indexById } from '../../domain/arrays';
 import type { FamilyDate } from '../../domain/reminders/familyDate';
 import {
   getDefaultTiming,
@@ -27,10 +28,6 @@ function getRuleContent({ type, targetId, daysAhead, time }: ReminderRule): stri
 
 function getOfferingContent({ guideId, name }: CustomOffering): string {
   return JSON.stringify([guideId, normalizeSearchText(name)]);
-}
-
-function indexById<Item extends { id: string }>(items: Item[]): Record<string, Item> {
-  return Object.fromEntries(items.map((item) => [item.id, item]));
 }
 
 function omitExisting<Item>(local: object, imported: Record<string, Item>): Record<string, Item> {

@@ -26,7 +26,7 @@ export function encodeRecords(format: StorageFormat<unknown>, records: UnknownRe
   return JSON.stringify({ version: getCurrentVersion(format), records });
 }
 
-/** Returns every record that is valid after migration. Status `damaged` means that some was not. */
+/** Returns the valid records after migration. `damaged` means `text` or a record is invalid. */
 export function decodeRecords(format: StorageFormat<unknown>, text: string): DecodeResult {
   try {
     const data: unknown = JSON.parse(text);
