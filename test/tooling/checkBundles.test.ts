@@ -20,10 +20,11 @@ function checkBundles(fileOverrides = {}) {
     mkdirSync(dirname(path), { recursive: true });
     writeFileSync(path, content);
   }
+  // Without npx or inherited variables, stderr holds no warning about the machine's configuration.
   const { status, stderr } = spawnSync(
-    'npx',
-    ['tsx', 'scripts/checkBundles.ts', projectDirectory],
-    { encoding: 'utf8' },
+    process.execPath,
+    ['--import', 'tsx', 'scripts/checkBundles.ts', projectDirectory],
+    { encoding: 'utf8', env: {} },
   );
   rmSync(projectDirectory, { recursive: true });
   return { status, stderr };
