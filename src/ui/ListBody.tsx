@@ -1,13 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Divider } from './Divider';
 import { SectionTitle } from './SectionTitle';
-import { StorageBanner } from './StorageBanner';
-import { useContentWidth } from './useContentWidth';
-import { useScrollingHeader } from './useScrollingHeader';
-import { useScrollReset } from './useScrollReset';
 import { useTheme } from './useTheme';
+import { VirtualBody } from './VirtualBody';
 import { CARD_PADDING, RADIUS, SECTION_GAP } from '../theme/metrics';
 
 export interface ListSection<Item> {
@@ -34,9 +31,6 @@ interface Row<Item> {
   isLast: boolean;
 }
 
-/** FlatList's default of 21 re-renders hundreds of rows on each keystroke of a search. */
-const WINDOW_SCREEN_COUNT = 5;
-
 function flattenSections<Item>(sections: readonly ListSection<Item>[]): Row<Item>[] {
   return sections.flatMap(({ title, items }) =>
     items.map((item, index) => ({
@@ -47,15 +41,11 @@ function flattenSections<Item>(sections: readonly ListSection<Item>[]): Row<Item
   );
 }
 
-/** The virtualised content of a Screen. Each section looks like a titled ListCard. */
+/** A VirtualBody in which each section looks like a titled ListCard. */
 export function ListBody<Item>(props: ListBodyProps<Item>): ReactNode {
   const { sections, getItemKey, renderItem, header, emptyState, scrollResetKey } = props;
   const { colors, borderWidth } = useTheme();
-  const width = useContentWidth();
-  const screenHeader = useScrollingHeader();
-  const listRef = useScrollReset<FlatList<Row<Item>>>(scrollResetKey, (list) =>
-    list.scrollToOffset({ offset: 0, animated: false }),
-  );
+  const rows = flattenSections(sections);
 
   function renderRow({ item, sectionTitle, isLast }: Row<Item>): ReactElement {
     const isFirst = sectionTitle !== null;
@@ -79,31 +69,18 @@ export function ListBody<Item>(props: ListBodyProps<Item>): ReactNode {
   }
 
   return (
-    <FlatList
-      ref={listRef}
-      data={flattenSections(sections)}
-      keyExtractor={(row) => getItemKey(row.item)}
-      renderItem={({ item: row }) => renderRow(row)}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {screenHeader}
-          <StorageBanner />
-          {header}
-        </View>
-      }
-      ListEmptyComponent={<View style={styles.emptyState}>{emptyState}</View>}
-      contentContainerStyle={[styles.content, { width }]}
-      windowSize={WINDOW_SCREEN_COUNT}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+    <VirtualBody
+      rows={rows}
+      getRowKey={(row) => getItemKey(row.item)}
+      renderRow={renderRow}
+      header={header}
+      footer={rows.length === 0 && emptyState}
+      scrollResetKey={scrollResetKey}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { alignSelf: 'center', paddingBottom: SECTION_GAP },
-  header: { gap: SECTION_GAP },
-  emptyState: { paddingTop: SECTION_GAP },
   row: { gap: SECTION_GAP },
   sectionEnd: { paddingBottom: SECTION_GAP },
   cell: { paddingHorizontal: CARD_PADDING },

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RiteHeading } from './RiteHeading';
 import type { Rite } from './rites';
@@ -7,11 +7,7 @@ import { ShoppingRow } from './ShoppingRow';
 import type { ShoppingList } from './useShoppingList';
 import type { OfferingItem } from '../../store/offeringItems';
 import { getOfferingKey } from '../../store/offerings';
-import { SECTION_GAP } from '../../theme/metrics';
-import { StorageBanner } from '../../ui/StorageBanner';
-import { useContentWidth } from '../../ui/useContentWidth';
-import { useScrollingHeader } from '../../ui/useScrollingHeader';
-import { useScrollReset } from '../../ui/useScrollReset';
+import { VirtualBody } from '../../ui/VirtualBody';
 
 interface ShoppingListBodyProps {
   list: ShoppingList;
@@ -38,7 +34,7 @@ function getRowKey(row: Row): string {
   return 'item' in row ? getOfferingKey(row.item) : row.rite.guideId;
 }
 
-function renderRow({ item: row }: { item: Row }): ReactElement {
+function renderRow(row: Row): ReactElement {
   return (
     <View style={styles.row}>
       {'item' in row ? (
@@ -50,36 +46,18 @@ function renderRow({ item: row }: { item: Row }): ReactElement {
   );
 }
 
-/** The virtualised list. Unlike in ListBody, each row is its own card and headings are large. */
+/** Unlike in ListBody, each row is its own card and headings are large. */
 export function ShoppingListBody({ list, header, footer }: ShoppingListBodyProps): ReactNode {
-  const width = useContentWidth();
-  const screenHeader = useScrollingHeader();
-  const listRef = useScrollReset<FlatList<Row>>(undefined, (flatList) =>
-    flatList.scrollToOffset({ offset: 0, animated: false }),
-  );
   return (
-    <FlatList
-      ref={listRef}
-      data={listRows(list)}
-      keyExtractor={getRowKey}
-      renderItem={renderRow}
-      initialNumToRender={INITIAL_ROW_COUNT}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {screenHeader}
-          <StorageBanner />
-          {header}
-        </View>
-      }
-      ListFooterComponent={<View style={styles.footer}>{footer}</View>}
-      contentContainerStyle={[styles.content, { width }]}
+    <VirtualBody
+      rows={listRows(list)}
+      getRowKey={getRowKey}
+      renderRow={renderRow}
+      initialRowCount={INITIAL_ROW_COUNT}
+      header={header}
+      footer={footer}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  content: { alignSelf: 'center', paddingBottom: SECTION_GAP },
-  header: { gap: SECTION_GAP },
-  row: { paddingTop: 8 },
-  footer: { gap: SECTION_GAP, paddingTop: SECTION_GAP },
-});
+const styles = StyleSheet.create({ row: { paddingTop: 8 } });
