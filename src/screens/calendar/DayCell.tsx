@@ -2,18 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isFamilyEntry, type CalendarEntry } from './calendarEntries';
+import { isFamilyEntry, type CalendarEntry, type EventEntry } from './calendarEntries';
 import { DOT_SIZE, EventDot } from './EventDot';
 import { FamilyMark } from './FamilyMark';
 import { getEventText } from '../../content/events';
 import { getTermText } from '../../content/terms';
 import type { IsoDate } from '../../domain/calendar/isoDate';
 import { findStartingSolarTerm } from '../../domain/calendar/solarTerms';
-import { isPrimaryEvent } from '../../domain/worship/worshipDays';
 import { calendarStrings } from '../../i18n/strings/calendar';
 import { familyDateStrings } from '../../i18n/strings/familyDates';
 import { useToday } from '../../store/useDevice';
-import { useWorshipPreferences } from '../../store/useSettings';
 import { estimateEmWidth, getFontSize } from '../../theme/typography';
 import { CAPTION_INSET, MonthCell, type CellCaption } from '../../ui/MonthCell';
 import { useLanguage, useStrings } from '../../ui/useLanguage';
@@ -32,11 +30,11 @@ export function DayCell({ date, entries, width }: DayCellProps): ReactNode {
   const strings = useStrings(calendarStrings);
   const { formatNamedOccasion } = useStrings(familyDateStrings);
   const { textScale } = useTheme();
-  const preferences = useWorshipPreferences();
   const isToday = useToday() === date;
 
   const solarTerm = findStartingSolarTerm(date);
-  const events = entries.flatMap((entry) => (isFamilyEntry(entry) ? [] : entry.event));
+  const eventEntries = entries.filter((entry): entry is EventEntry => !isFamilyEntry(entry));
+  const events = eventEntries.map(({ event }) => event);
   const familyEntries = entries.filter(isFamilyEntry);
   const eventNames = events.map((event) => getEventText(event.id, language).shortName);
   const termNames = solarTerm ? [getTermText(solarTerm, language).label] : [];
@@ -68,7 +66,7 @@ export function DayCell({ date, entries, width }: DayCellProps): ReactNode {
       <View style={styles.marks}>
         {events.length > 0 && (
           <EventDot
-            isFilled={events.some((event) => isPrimaryEvent(event, preferences))}
+            isFilled={eventEntries.some(({ isPrimary }) => isPrimary)}
             color={isToday ? 'onAccent' : 'accent'}
           />
         )}

@@ -1,22 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import type { EventEntry } from './calendarEntries';
 import { getEventText } from '../../content/events';
 import { countDaysBetween } from '../../domain/calendar/isoDate';
 import { toLunarDate } from '../../domain/calendar/lunarDate';
-import { isPrimaryEvent } from '../../domain/worship/worshipDays';
-import type { EventOccurrence } from '../../domain/worship/worshipEvents';
 import { dateFormats } from '../../i18n/dates/dateFormats';
 import { useToday } from '../../store/useDevice';
-import { useWorshipPreferences } from '../../store/useSettings';
 import { DateRow } from '../../ui/DateRow';
 import { useLanguage, useStrings } from '../../ui/useLanguage';
 
-export function EventRow({ date, event }: EventOccurrence): ReactNode {
+export function EventRow({ date, event, isPrimary }: EventEntry): ReactNode {
   const navigation = useNavigation();
   const format = useStrings(dateFormats);
   const { name } = getEventText(event.id, useLanguage());
-  const isPrimary = isPrimaryEvent(event, useWorshipPreferences());
   const daysUntil = countDaysBetween(useToday(), date);
   const isImminent = daysUntil === 0 || daysUntil === 1;
   return (

@@ -6,11 +6,18 @@ import {
   listHouseholdOccurrences,
   type FamilyDateOccurrence,
 } from '../../domain/reminders/anniversary';
+import { isPrimaryEvent } from '../../domain/worship/worshipDays';
 import { listEventOccurrences, type EventOccurrence } from '../../domain/worship/worshipEvents';
 import { useStores } from '../../store/appContext';
 import { useRecordList } from '../../store/useRecordList';
+import { useWorshipPreferences } from '../../store/useSettings';
 
-export type CalendarEntry = EventOccurrence | FamilyDateOccurrence;
+export interface EventEntry extends EventOccurrence {
+  /** True when the event makes `date` a worship day for this household. */
+  isPrimary: boolean;
+}
+
+export type CalendarEntry = EventEntry | FamilyDateOccurrence;
 
 export function isFamilyEntry(entry: CalendarEntry): entry is FamilyDateOccurrence {
   return 'familyDate' in entry;
@@ -23,12 +30,16 @@ export function getEntryKey(entry: CalendarEntry): string {
 /** Returns the entries in `startDate`..`endDate` by date, with a day's worship events first. */
 export function useCalendarEntries(startDate: IsoDate, endDate: IsoDate): CalendarEntry[] {
   const familyDates = useRecordList(useStores().persistent.familyDates);
+  const preferences = useWorshipPreferences();
   return useMemo(
     () =>
       [
-        ...listEventOccurrences(startDate, endDate),
+        ...listEventOccurrences(startDate, endDate).map((occurrence) => ({
+          ...occurrence,
+          isPrimary: isPrimaryEvent(occurrence.event, preferences),
+        })),
         ...listHouseholdOccurrences(familyDates, startDate, endDate),
       ].sort(compareDates),
-    [familyDates, startDate, endDate],
+    [familyDates, preferences, startDate, endDate],
   );
 }
