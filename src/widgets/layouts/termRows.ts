@@ -1,4 +1,4 @@
-import { createLine, type LayoutContext } from './layoutParts';
+import { createLine, MIN_LINE_HEIGHT, type LayoutContext } from './layoutParts';
 import {
   fitsWidth,
   getFontSizeForHeight,
@@ -17,7 +17,7 @@ import {
 
 type ListName = 'favourable' | 'unfavourable';
 
-export const MIN_TERM_ROW_HEIGHT = getLineHeight(MIN_FONT_SIZE) + 2;
+export const MIN_TERM_ROW_HEIGHT = MIN_LINE_HEIGHT + 2;
 
 const BADGE_COLORS = {
   favourable: { fill: 'accent', content: 'onAccent' },
