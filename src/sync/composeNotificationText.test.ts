@@ -1,6 +1,7 @@
 import { composeNotificationText } from './composeNotificationText';
 import { createFamilyDate } from '../../test/support/familyRecords';
-import { createFamilyRule, createRule, indexById } from '../../test/support/reminderRecords';
+import { createFamilyRule, createRule } from '../../test/support/reminderRecords';
+import { indexById } from '../domain/arrays';
 import { createLocalInstant } from '../domain/calendar/localTime';
 import { planNotifications } from '../domain/reminders/notificationPlan';
 import { WORSHIP_EVENTS } from '../domain/worship/worshipEvents';

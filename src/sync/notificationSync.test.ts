@@ -1,27 +1,14 @@
 import { startNotificationSync } from './notificationSync';
-import { createFakeServices } from '../../test/fakes/fakeServices';
 import { createFamilyDate } from '../../test/support/familyRecords';
-import { createFamilyRule, createRule, indexById } from '../../test/support/reminderRecords';
-import { createStoredItems } from '../../test/support/renderApp';
+import { createFamilyRule, createRule } from '../../test/support/reminderRecords';
+import { createReminderDevice, waitForSync } from '../../test/support/reminders';
+import { readStoredRecords } from '../../test/support/storedRecords';
 import { startDeviceUpdates } from '../store/deviceStore';
 import { createStores } from '../store/stores';
 
-/** The fakes use no timers, so this resolves once every sync has ended. */
-function waitForSync() {
-  return jest.advanceTimersByTimeAsync(0);
-}
-
 function createDevice({ rules = [createRule()], familyDates = [] } = {}) {
   const familyRules = familyDates.map((familyDate) => createFamilyRule(familyDate));
-  const services = createFakeServices({
-    now: '2027-01-10T10:00+08:00',
-    storedItems: createStoredItems({
-      reminderRules: indexById([...rules, ...familyRules]),
-      familyDates: indexById(familyDates),
-    }),
-  });
-  services.notifications.permission = 'granted';
-  return services;
+  return createReminderDevice({ rules: [...rules, ...familyRules], familyDates });
 }
 
 async function launchSync(services = createDevice()) {
@@ -53,10 +40,10 @@ async function createScheduledDevice(options) {
 
 describe('triggers', () => {
   test('launch schedules the plan and stores its index', async () => {
-    const { notifications, storage } = await launchSync();
+    const app = await launchSync();
 
-    const { records } = JSON.parse(storage.items.notificationSchedule);
-    expect(Object.keys(records.requestsById)).toEqual(await notifications.listPendingIds());
+    const records = readStoredRecords(app, 'notificationSchedule');
+    expect(Object.keys(records.requestsById)).toEqual(await app.notifications.listPendingIds());
     expect(records.lastScheduledThrough).toBe('2029-08-08');
   });
 

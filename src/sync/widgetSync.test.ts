@@ -1,5 +1,6 @@
 import { startWidgetSync } from './widgetSync';
 import { createFakeServices } from '../../test/fakes/fakeServices';
+import { createRule } from '../../test/support/reminderRecords';
 import { startDeviceUpdates } from '../store/deviceStore';
 import { createStores } from '../store/stores';
 
@@ -62,14 +63,7 @@ test.each([
 
 test('writes the event of a new reminder', async () => {
   const { updateRules, widgets } = startSync();
-  const rule = {
-    id: 'rule',
-    type: 'deityBirthday',
-    targetId: 'yanluo-birthday',
-    daysAhead: 1,
-    time: '08:00',
-    enabled: true,
-  };
+  const rule = createRule({ type: 'deityBirthday', targetId: 'yanluo-birthday' });
 
   await updateRules({ rule });
 

@@ -1,14 +1,13 @@
 import { WIDGET_CONTENT } from './widgetContent';
 import { getWidgetDay } from './widgetDay';
+import { DEFAULT_PREFERENCES } from '../../test/support/worshipPreferences';
 
 function getDay(date, preferences = {}) {
-  const defaults = {
-    language: 'zh-TW',
-    observesFirst15: true,
-    observesFeastDays: true,
-    remindedEventIds: [],
-  };
-  return getWidgetDay(date, { ...defaults, ...preferences }, WIDGET_CONTENT);
+  return getWidgetDay(
+    date,
+    { ...DEFAULT_PREFERENCES, language: 'zh-TW', ...preferences },
+    WIDGET_CONTENT,
+  );
 }
 
 test('omits funeral terms', () => {

@@ -5,16 +5,12 @@ import { getWidgetDay } from './widgetDay';
 import { listTexts } from './widgetNode';
 import { createWidgetTree } from './widgetTree';
 import { PROPERTY_OPTIONS, supportedDateArbitrary } from '../../test/support/arbitraries';
+import { DEFAULT_PREFERENCES } from '../../test/support/worshipPreferences';
 import { WORSHIP_EVENTS } from '../domain/worship/worshipEvents';
 import { getColors } from '../theme/colors';
 
 function createTree({ date, language = 'zh-TW', remindedEventIds = [], width, height }) {
-  const preferences = {
-    language,
-    observesFirst15: true,
-    observesFeastDays: true,
-    remindedEventIds,
-  };
+  const preferences = { ...DEFAULT_PREFERENCES, language, remindedEventIds };
   const day = getWidgetDay(date, preferences, WIDGET_CONTENT);
   return createWidgetTree({ day, language, colors: getColors('light', false), width, height });
 }

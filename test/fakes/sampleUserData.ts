@@ -1,3 +1,4 @@
+import { indexById } from '../../src/domain/arrays';
 import type { FamilyDate } from '../../src/domain/reminders/familyDate';
 import type { ReminderRule } from '../../src/domain/reminders/reminderRule';
 import type { UserData } from '../../src/store/backup/userData';
@@ -58,7 +59,7 @@ export function createUserData(overrides: Partial<UserData> = {}): UserData {
 /** Returns `count` birthdays with distinct ids and names, both starting with `prefix`. */
 export function createFamilyDates(count: number, prefix: string): UserData['familyDates'] {
   const ids = Array.from({ length: count }, (_, index) => `${prefix}${index + 1}`);
-  return Object.fromEntries(ids.map((id) => [id, { ...GRANDMOTHER_BIRTHDAY, id, name: id }]));
+  return indexById(ids.map((id) => ({ ...GRANDMOTHER_BIRTHDAY, id, name: id })));
 }
 
 /** Has a record in every store. */

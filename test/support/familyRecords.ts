@@ -1,3 +1,6 @@
+import { createFamilyRule } from './reminderRecords';
+import { indexById } from '../../src/domain/arrays';
+
 /** Returns a birthday on lunar 8/15 without a year, with `overrides` applied. */
 export function createFamilyDate(overrides = {}) {
   return {
@@ -14,18 +17,8 @@ export function createFamilyDate(overrides = {}) {
 
 /** Returns the stored records of `familyDates` and of one enabled rule for each. */
 export function createFamilyRecords(familyDates) {
-  const rules = familyDates.map(({ id, kind }) => ({
-    id: `rule-${id}`,
-    type: kind,
-    targetId: id,
-    daysAhead: 1,
-    time: '08:00',
-    enabled: true,
-  }));
-  return {
-    familyDates: Object.fromEntries(familyDates.map((familyDate) => [familyDate.id, familyDate])),
-    reminderRules: Object.fromEntries(rules.map((rule) => [rule.id, rule])),
-  };
+  const rules = familyDates.map((familyDate) => createFamilyRule(familyDate));
+  return { familyDates: indexById(familyDates), reminderRules: indexById(rules) };
 }
 
 /** Returns `count` birthdays that are spread over the months, days and animals. */

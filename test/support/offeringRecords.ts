@@ -1,4 +1,5 @@
 // Builders of stored records, for the screen tests and the layout check.
+import { indexById } from '../../src/domain/arrays';
 
 export const DIJIZHU_ITEM_IDS = [
   'chicken-bento',
@@ -24,7 +25,5 @@ export function createHiddenOfferings(guideId, itemIds) {
 
 /** The ids are `custom-0`, `custom-1` and so on. */
 export function createCustomOfferings(guideId, names) {
-  return Object.fromEntries(
-    names.map((name, index) => [`custom-${index}`, { id: `custom-${index}`, guideId, name }]),
-  );
+  return indexById(names.map((name, index) => ({ id: `custom-${index}`, guideId, name })));
 }

@@ -24,7 +24,3 @@ export function listItemNames(options = {}) {
     .queryAllByRole('checkbox', options)
     .map(({ props }) => (props['aria-label'] ?? props.accessibilityLabel).split(/[,，]/)[0]);
 }
-
-export function readStoredRecords({ storage }, storageKey) {
-  return JSON.parse(storage.items[storageKey]).records;
-}

@@ -1,6 +1,4 @@
-export function indexById(records) {
-  return Object.fromEntries(records.map((record) => [record.id, record]));
-}
+export { indexById } from '../../src/domain/arrays';
 
 /** Defaults to an enabled rule for 初一 and 十五, one day ahead at 08:00. */
 export function createRule(fields = {}) {

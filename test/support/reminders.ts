@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { indexById } from './reminderRecords';
 import { createStoredItems, launchApp, press } from './renderApp';
+import { listStoredRecords } from './storedRecords';
+import { indexById } from '../../src/domain/arrays';
 import { createFakeServices } from '../fakes/fakeServices';
 
 /** `notifications` sets fields of the fake scheduler, whose permission defaults to granted. */
@@ -46,8 +47,8 @@ export async function returnToApp({ lifecycle }) {
   await waitForSync();
 }
 
-export function readStoredRules({ storage }) {
-  return Object.values(JSON.parse(storage.items.reminderRules).records);
+export function readStoredRules(services) {
+  return listStoredRecords(services, 'reminderRules');
 }
 
 export function getSwitch(name) {

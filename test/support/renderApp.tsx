@@ -37,6 +37,13 @@ export async function press(name, role = 'button') {
   await fireEvent.press(screen.getByRole(role, { name }));
 }
 
+/** Delivers every tap before React renders again. */
+export async function tapRepeatedly(element, tapCount) {
+  await act(async () => {
+    for (let tapIndex = 0; tapIndex < tapCount; tapIndex += 1) element.props.onClick({});
+  });
+}
+
 export async function typeText(label, text) {
   await fireEvent.changeText(screen.getByLabelText(label), text);
 }

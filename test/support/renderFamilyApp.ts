@@ -16,7 +16,3 @@ export async function openFamilyDates(familyDateFields = [], options = {}) {
   await press(/^家人的日子/);
   return services;
 }
-
-export function listStoredRecords(services, storageKey) {
-  return Object.values(JSON.parse(services.storage.items[storageKey]).records);
-}

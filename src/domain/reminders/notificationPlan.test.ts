@@ -1,6 +1,7 @@
 import { planNotifications } from './notificationPlan';
 import { createFamilyDate } from '../../../test/support/familyRecords';
-import { createFamilyRule, createRule, indexById } from '../../../test/support/reminderRecords';
+import { createFamilyRule, createRule } from '../../../test/support/reminderRecords';
+import { indexById } from '../arrays';
 import { createLocalInstant } from '../calendar/localTime';
 
 const TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;

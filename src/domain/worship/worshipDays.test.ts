@@ -1,8 +1,7 @@
 import { getWorshipSummary } from './worshipDays';
+import { DEFAULT_PREFERENCES } from '../../../test/support/worshipPreferences';
 
-const BOTH_KINDS = { observesFirst15: true, observesFeastDays: true, remindedEventIds: [] };
-
-function listCountdowns(date, preferences = BOTH_KINDS) {
+function listCountdowns(date, preferences = DEFAULT_PREFERENCES) {
   return getWorshipSummary(date, preferences).upcomingDays.map((day) => [
     day.primaryEvents[0].id,
     day.daysUntil,
@@ -22,20 +21,20 @@ test('a worship day lists only the next one', () => {
 });
 
 test('a minor event is secondary on its own day', () => {
-  expect(getWorshipSummary('2027-02-11', BOTH_KINDS)).toMatchObject({
+  expect(getWorshipSummary('2027-02-11', DEFAULT_PREFERENCES)).toMatchObject({
     worshipDay: null,
     secondaryEvents: [{ id: 'qingshui-zushi-birthday' }],
   });
 });
 
 test('a minor event with its own reminder makes a worship day', () => {
-  const preferences = { ...BOTH_KINDS, remindedEventIds: ['qingshui-zushi-birthday'] };
+  const preferences = { ...DEFAULT_PREFERENCES, remindedEventIds: ['qingshui-zushi-birthday'] };
 
   expect(listCountdowns('2027-02-10', preferences)).toEqual([['qingshui-zushi-birthday', 1]]);
 });
 
 test('a monthly kind that the household does not observe is secondary', () => {
-  const preferences = { ...BOTH_KINDS, observesFeastDays: false };
+  const preferences = { ...DEFAULT_PREFERENCES, observesFeastDays: false };
 
   expect(getWorshipSummary('2027-01-09', preferences)).toMatchObject({
     worshipDay: null,
@@ -44,7 +43,7 @@ test('a monthly kind that the household does not observe is secondary', () => {
 });
 
 test('尾牙 stays a worship day for a household without 作牙', () => {
-  const preferences = { ...BOTH_KINDS, observesFirst15: false, observesFeastDays: false };
+  const preferences = { ...DEFAULT_PREFERENCES, observesFirst15: false, observesFeastDays: false };
 
   expect(listCountdowns('2027-01-10', preferences)[0]).toEqual(['weiya', 13]);
 });
@@ -58,7 +57,7 @@ test.each([
   ['2027-11-11', 'xiayuan'],
   ['2027-02-08', undefined],
 ])('%s is the eve of %s', (date, expectedEventId) => {
-  expect(getWorshipSummary(date, BOTH_KINDS).eveEvent?.id).toBe(expectedEventId);
+  expect(getWorshipSummary(date, DEFAULT_PREFERENCES).eveEvent?.id).toBe(expectedEventId);
 });
 
 test.each([
@@ -66,7 +65,7 @@ test.each([
   ['2027-02-21', true],
   ['2027-03-23', false],
 ])('isFeastBeforeTouya on %s is %s', (date, expectedValue) => {
-  expect(getWorshipSummary(date, BOTH_KINDS).isFeastBeforeTouya).toBe(expectedValue);
+  expect(getWorshipSummary(date, DEFAULT_PREFERENCES).isFeastBeforeTouya).toBe(expectedValue);
 });
 
 test('the countdown stops at the end of the range', () => {

@@ -5,11 +5,12 @@ import {
   createFamilyDates,
   createUserData,
   GRANDMOTHER_BIRTHDAY,
-  PEANUTS,
   PEANUTS_CHECK,
   SAMPLE_USER_DATA,
 } from '../../../test/fakes/sampleUserData';
+import { createCustomOfferings } from '../../../test/support/offeringRecords';
 import { createStoredItems, press, renderApp, restartApp } from '../../../test/support/renderApp';
+import { readStoredRecords } from '../../../test/support/storedRecords';
 import { encodeBackup } from '../../store/backup/backupFile';
 
 function encodeUserData(userData) {
@@ -154,11 +155,9 @@ test('cancelling the picker shows no message', async () => {
   expect(screen.getByRole('button', { name: '還原備份檔' })).toBeEnabled();
 });
 
-const FULL_OFFERING_LIST = Object.fromEntries(
-  Array.from({ length: 100 }, (_, index) => [
-    `item-${index}`,
-    { ...PEANUTS, id: `item-${index}`, name: `供品${index}` },
-  ]),
+const FULL_OFFERING_LIST = createCustomOfferings(
+  'dijizhu',
+  Array.from({ length: 100 }, (_, index) => `供品${index}`),
 );
 
 test.each([
@@ -225,13 +224,13 @@ describe('when the restored data cannot be saved', () => {
   });
 
   test('one retry saves every store', async () => {
-    const { storage } = await restoreWithFailingWrites();
-    storage.failsWrites = false;
+    const services = await restoreWithFailingWrites();
+    services.storage.failsWrites = false;
 
     await press('全部再存一次');
 
     expect(await screen.findByText('還原好了')).toBeOnTheScreen();
-    expect(JSON.parse(storage.items.familyDates).records).toEqual({
+    expect(readStoredRecords(services, 'familyDates')).toEqual({
       grandmother: GRANDMOTHER_BIRTHDAY,
     });
   });

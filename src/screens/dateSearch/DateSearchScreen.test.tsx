@@ -2,16 +2,16 @@ import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { enterSearchRange, listResultLabels } from '../../../test/support/dateSearch';
+import { createFamilyDate } from '../../../test/support/familyRecords';
 import { createStoredItems, press, renderApp, typeText } from '../../../test/support/renderApp';
-
-const BIRTHDAY = { kind: 'lunarBirthday', lunarMonth: 8, lunarDay: 15, isLeapMonth: false };
+import { indexById } from '../../domain/arrays';
 
 const FAMILY_ITEMS = createStoredItems({
-  familyDates: {
-    a: { ...BIRTHDAY, id: 'a', name: '阿公', lunarYear: 1948 },
-    b: { ...BIRTHDAY, id: 'b', name: '阿姨', lunarYear: null },
-    c: { ...BIRTHDAY, id: 'c', name: '阿祖', lunarYear: 1990, kind: 'deathAnniversary' },
-  },
+  familyDates: indexById([
+    createFamilyDate({ name: '阿公', lunarYear: 1948 }),
+    createFamilyDate({ name: '阿姨', lunarYear: null }),
+    createFamilyDate({ name: '阿祖', lunarYear: 1990, kind: 'deathAnniversary' }),
+  ]),
 });
 
 const testOnAndroid = Platform.OS === 'android' ? test : test.skip;

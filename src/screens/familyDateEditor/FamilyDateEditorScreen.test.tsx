@@ -1,16 +1,19 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   createBirthdays,
   createFamilyDate,
   createFamilyRecords,
 } from '../../../test/support/familyRecords';
-import { createStoredItems, press, restartApp, typeText } from '../../../test/support/renderApp';
 import {
-  listStoredRecords,
-  openFamilyDates,
-  renderFamilyApp,
-} from '../../../test/support/renderFamilyApp';
+  createStoredItems,
+  press,
+  restartApp,
+  tapRepeatedly,
+  typeText,
+} from '../../../test/support/renderApp';
+import { openFamilyDates, renderFamilyApp } from '../../../test/support/renderFamilyApp';
+import { listStoredRecords } from '../../../test/support/storedRecords';
 import { dateSearchStrings } from '../../i18n/strings/dateSearch';
 
 async function fillNewForm(values = {}) {
@@ -58,12 +61,8 @@ describe('adding a date', () => {
 
   test('a double tap on Save stores one date and one rule', async () => {
     const services = await fillNewForm();
-    const { onClick } = screen.getByRole('button', { name: '儲存' }).props;
 
-    await act(() => {
-      onClick({});
-      onClick({});
-    });
+    await tapRepeatedly(screen.getByRole('button', { name: '儲存' }), 2);
 
     expect(listStoredRecords(services, 'familyDates')).toHaveLength(1);
     expect(listStoredRecords(services, 'reminderRules')).toHaveLength(1);

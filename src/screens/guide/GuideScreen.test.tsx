@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { IGNORE_WORD_JOINERS } from '../../../test/support/ignoreWordJoiners';
+import { openHouseSpiritGuide } from '../../../test/support/offerings';
 import { openGuide } from '../../../test/support/openGuide';
 import { press, renderApp, restartApp } from '../../../test/support/renderApp';
 
@@ -145,9 +146,7 @@ describe('the prayer', () => {
 
   test('spells out the lunar date in English', async () => {
     await renderApp({ languageCode: 'en' });
-    await press('Guides', 'tab');
-
-    await press(/^House Spirit/);
+    await openHouseSpiritGuide();
 
     expect(screen.getByText('the 16th day of the 12th lunar month')).toBeOnTheScreen();
   });

@@ -8,6 +8,7 @@ import {
   restartApp,
   typeText,
 } from '../../../test/support/renderApp';
+import { readStoredRecords } from '../../../test/support/storedRecords';
 
 async function typeNewNote(text) {
   const services = await renderApp();
@@ -29,14 +30,14 @@ test('a saved note is in the guide after a restart', async () => {
 
 test('saving only spaces deletes the note', async () => {
   const storedItems = createStoredItems({ guideNotes: { dijizhu: '麵線', mazu: '鮮花' } });
-  const { storage } = await renderApp({ storedItems });
+  const services = await renderApp({ storedItems });
   await openGuide('dijizhu');
   await press('修改');
   await typeText('我們家的做法', '　 ');
 
   await press('儲存');
 
-  expect(JSON.parse(storage.items.guideNotes).records).toEqual({ mazu: '鮮花' });
+  expect(readStoredRecords(services, 'guideNotes')).toEqual({ mazu: '鮮花' });
 });
 
 test('1,000 characters can be saved, counted in code points', async () => {

@@ -1,8 +1,7 @@
 import { isNewYearShoppingSeason, listUpcomingGuides } from './upcomingGuides';
+import { DEFAULT_PREFERENCES } from '../../../test/support/worshipPreferences';
 
-const PREFERENCES = { observesFirst15: true, observesFeastDays: true, remindedEventIds: [] };
-
-function listGuideIds(today, preferences = PREFERENCES) {
+function listGuideIds(today, preferences = DEFAULT_PREFERENCES) {
   return listUpcomingGuides(today, preferences).map(({ guideId }) => guideId);
 }
 
@@ -15,7 +14,7 @@ test('lists a guide once when two of the days share it', () => {
 });
 
 test('omits a monthly rite that the household does not keep', () => {
-  expect(listGuideIds('2027-11-28', { ...PREFERENCES, observesFeastDays: false })).toEqual([
+  expect(listGuideIds('2027-11-28', { ...DEFAULT_PREFERENCES, observesFeastDays: false })).toEqual([
     'chuyi-shiwu',
     'dongzhi',
   ]);

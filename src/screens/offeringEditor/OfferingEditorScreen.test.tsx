@@ -5,7 +5,7 @@ import {
   createHiddenOfferings,
   createTicks,
 } from '../../../test/support/offeringRecords';
-import { listItemNames, readStoredRecords } from '../../../test/support/offerings';
+import { listItemNames } from '../../../test/support/offerings';
 import { openGuide } from '../../../test/support/openGuide';
 import {
   createStoredItems,
@@ -14,6 +14,7 @@ import {
   restartApp,
   typeText,
 } from '../../../test/support/renderApp';
+import { listStoredRecords, readStoredRecords } from '../../../test/support/storedRecords';
 
 const NAME_LABEL = '還要買什麼？';
 
@@ -30,7 +31,7 @@ async function addItem(text) {
 }
 
 function listStoredNames(services) {
-  return Object.values(readStoredRecords(services, 'customOfferings')).map(({ name }) => name);
+  return listStoredRecords(services, 'customOfferings').map(({ name }) => name);
 }
 
 function createNames(count) {

@@ -6,13 +6,15 @@ import {
   createTicks,
   DIJIZHU_ITEM_IDS,
 } from '../../../test/support/offeringRecords';
+import { listItemNames, openShoppingMode, toggleItem } from '../../../test/support/offerings';
 import {
-  listItemNames,
-  openShoppingMode,
-  readStoredRecords,
-  toggleItem,
-} from '../../../test/support/offerings';
-import { createStoredItems, press, renderApp, restartApp } from '../../../test/support/renderApp';
+  createStoredItems,
+  press,
+  renderApp,
+  restartApp,
+  tapRepeatedly,
+} from '../../../test/support/renderApp';
+import { readStoredRecords } from '../../../test/support/storedRecords';
 import { Text } from '../../ui/Text';
 
 // Records every render of a text, to find what a tick re-renders.
@@ -40,13 +42,6 @@ function getCounter(name) {
 
 function listHeadings() {
   return screen.getAllByRole('heading').map(({ props }) => props.children);
-}
-
-/** Delivers every tap before React renders again. */
-async function tapRepeatedly(element, tapCount) {
-  await act(async () => {
-    for (let tapIndex = 0; tapIndex < tapCount; tapIndex += 1) element.props.onClick({});
-  });
 }
 
 describe('ticking', () => {

@@ -1,10 +1,6 @@
 import { selectDayRites, selectNewYearRites } from './rites';
+import { DEFAULT_PREFERENCES } from '../../../test/support/worshipPreferences';
 
-const DEFAULT_PREFERENCES = {
-  observesFirst15: true,
-  observesFeastDays: true,
-  remindedEventIds: [],
-};
 const MID_AUTUMN_DATE = '2027-09-15';
 
 function listDayGuideIds(date, preferences = {}) {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../test/fakes/fakeServices';
+import { createRule } from '../../../test/support/reminderRecords';
 import {
   createStoredItems,
   launchApp,
@@ -8,22 +9,12 @@ import {
   renderApp,
   restartApp,
 } from '../../../test/support/renderApp';
+import { listStoredRecords, readStoredRecords } from '../../../test/support/storedRecords';
 
 const TITLE = '歡迎，需要這些嗎？';
 const LARGER_TEXT = '字大一點';
 const REMINDER = '提醒我初一十五';
-const STORED_RULE = {
-  id: 'rule',
-  type: 'first15',
-  targetId: null,
-  daysAhead: 2,
-  time: '19:00',
-  enabled: true,
-};
-
-function readRecords({ storage }, storageKey) {
-  return JSON.parse(storage.items[storageKey]).records;
-}
+const STORED_RULE = createRule({ daysAhead: 2, time: '19:00' });
 
 function renderAppWithRule(rule) {
   return renderApp({ storedItems: createStoredItems({ reminderRules: { rule } }) });
@@ -50,7 +41,7 @@ test('one tap sets size L and confirms it', async () => {
 
   await press(LARGER_TEXT, 'switch');
 
-  expect(readRecords(services, 'settings')).toEqual({ textSize: 'L' });
+  expect(readStoredRecords(services, 'settings')).toEqual({ textSize: 'L' });
   expect(screen.getByText('字放大了。')).toBeOnTheScreen();
 });
 
@@ -60,7 +51,7 @@ test('a second tap restores size M', async () => {
   await press(LARGER_TEXT, 'switch');
   await press(LARGER_TEXT, 'switch');
 
-  expect(readRecords(services, 'settings')).toEqual({ textSize: 'M' });
+  expect(readStoredRecords(services, 'settings')).toEqual({ textSize: 'M' });
 });
 
 test('one tap saves the reminder and confirms its time', async () => {
@@ -68,7 +59,7 @@ test('one tap saves the reminder and confirms its time', async () => {
 
   await press(REMINDER, 'switch');
 
-  expect(Object.values(readRecords(services, 'reminderRules'))).toMatchObject([
+  expect(listStoredRecords(services, 'reminderRules')).toMatchObject([
     { type: 'first15', targetId: null, daysAhead: 1, time: '08:00', enabled: true },
   ]);
   expect(screen.getByText('提醒設在前 1 天，早上8:00。')).toBeOnTheScreen();
@@ -103,7 +94,7 @@ test('turning the reminder off keeps its rule, disabled', async () => {
 
   await press(REMINDER, 'switch');
 
-  expect(readRecords(services, 'reminderRules')).toEqual({
+  expect(readStoredRecords(services, 'reminderRules')).toEqual({
     rule: { ...STORED_RULE, enabled: false },
   });
 });
@@ -113,5 +104,5 @@ test('a disabled rule is enabled instead of duplicated', async () => {
 
   await press(REMINDER, 'switch');
 
-  expect(readRecords(services, 'reminderRules')).toEqual({ rule: STORED_RULE });
+  expect(readStoredRecords(services, 'reminderRules')).toEqual({ rule: STORED_RULE });
 });

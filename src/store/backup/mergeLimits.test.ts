@@ -1,9 +1,10 @@
 import { findLimitProblem } from './mergeLimits';
 import { createFamilyDates, createUserData } from '../../../test/fakes/sampleUserData';
+import { indexById } from '../../domain/arrays';
 
 function createOfferings(count, guideId, prefix) {
   const ids = Array.from({ length: count }, (_, index) => `${prefix}${index}`);
-  return Object.fromEntries(ids.map((id) => [id, { id, guideId, name: id }]));
+  return indexById(ids.map((id) => ({ id, guideId, name: id })));
 }
 
 test.each([
