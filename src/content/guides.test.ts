@@ -1,4 +1,4 @@
-import { readdirSync } from 'node:fs';
+import { globSync } from 'node:fs';
 
 import { type } from 'arktype';
 
@@ -97,7 +97,7 @@ test('every guide file is loaded under its own id', () => {
   const fileNames = GUIDES.map(({ id }) => `${id}.json`);
 
   expect(fileNames).toEqual(GUIDE_IDS.map((guideId) => `${guideId}.json`));
-  expect(readdirSync(`${__dirname}/guides`).sort()).toEqual(fileNames.sort());
+  expect(globSync('*.json', { cwd: `${__dirname}/guides` }).sort()).toEqual(fileNames.sort());
 });
 
 describe('references', () => {

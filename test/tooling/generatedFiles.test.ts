@@ -1,9 +1,5 @@
-import { spawnSync } from 'node:child_process';
+import { runNode } from '../support/childProcess';
 
 test('no generated file is stale', () => {
-  const { stdout, status } = spawnSync('npx', ['tsx', 'scripts/generate.ts', '--check'], {
-    encoding: 'utf8',
-  });
-
-  expect({ stdout, status }).toEqual({ stdout: '', status: 0 });
+  expect(runNode(['--import', 'tsx', 'scripts/generate.ts', '--check'])).toBe('');
 });

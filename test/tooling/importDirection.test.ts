@@ -1,10 +1,11 @@
-import { spawnSync } from 'node:child_process';
+import { runNode } from '../support/childProcess';
+
+const ESLINT_PATH = 'node_modules/eslint/bin/eslint.js';
 
 function listViolatedRules(filePath, source) {
-  const { stdout } = spawnSync(
-    'npx',
-    ['eslint', '--format', 'json', '--stdin', '--stdin-filename', filePath],
-    { input: source, encoding: 'utf8' },
+  const stdout = runNode(
+    [ESLINT_PATH, '--format', 'json', '--stdin', '--stdin-filename', filePath],
+    { input: source, expectedStatus: 1 },
   );
   return JSON.parse(stdout)[0].messages.map((message) => message.ruleId);
 }

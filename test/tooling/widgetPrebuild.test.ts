@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import {
   cpSync,
   globSync,
@@ -12,6 +11,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { replaceInFile } from '../../plugins/widgets/replaceInFile';
+import { runNode } from '../support/childProcess';
 
 const COPIED_PATHS = ['app.config.ts', 'package.json', 'assets', 'plugins', 'src'];
 const IOS_TARGET = 'ios/ExpoWidgetsTarget';
@@ -20,10 +20,8 @@ const ANDROID_MAIN = 'android/app/src/main';
 let projectDirectory;
 
 function runExpo(...commandArguments) {
-  execFileSync('node', [path.resolve('node_modules/expo/bin/cli'), ...commandArguments], {
+  runNode([path.resolve('node_modules/expo/bin/cli'), ...commandArguments], {
     cwd: projectDirectory,
-    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    stdio: 'pipe',
   });
 }
 
@@ -40,7 +38,7 @@ function listBuildPhaseFiles(phaseName) {
     const { value } = target.buildPhases.find(({ comment }) => comment === '${phaseName}');
     const { files } = project.hash.project.objects.PBX${phaseName}BuildPhase[value];
     JSON.stringify(files.map(({ comment }) => comment.split(' in ')[0]));`;
-  return JSON.parse(execFileSync('node', ['--print', script], { cwd: projectDirectory }));
+  return JSON.parse(runNode(['--print', script], { cwd: projectDirectory }));
 }
 
 beforeAll(() => {
@@ -48,7 +46,8 @@ beforeAll(() => {
   for (const copiedPath of COPIED_PATHS) {
     cpSync(copiedPath, path.join(projectDirectory, copiedPath), {
       recursive: true,
-      filter: (sourcePath) => !sourcePath.endsWith('.generated.js'),
+      // Another test worker may be writing a generated file through its .tmp file.
+      filter: (sourcePath) => !/\.(generated\.js|tmp)$/.test(sourcePath),
     });
   }
   symlinkSync(path.resolve('node_modules'), path.join(projectDirectory, 'node_modules'));
