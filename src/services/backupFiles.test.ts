@@ -33,11 +33,18 @@ test('shares nothing when the write fails', async () => {
   expect(shareAsync).not.toHaveBeenCalled();
 });
 
-test('offers files of every type, and returns null on cancellation', async () => {
+test('offers files of every type', async () => {
+  File.pickFileAsync.mockResolvedValue({ canceled: true, result: null });
+
+  await createNativeBackupFiles().pickFile();
+
+  expect(File.pickFileAsync).toHaveBeenCalledWith({ mimeTypes: '*/*' });
+});
+
+test('returns null on cancellation', async () => {
   File.pickFileAsync.mockResolvedValue({ canceled: true, result: null });
 
   expect(await createNativeBackupFiles().pickFile()).toBeNull();
-  expect(File.pickFileAsync).toHaveBeenCalledWith({ mimeTypes: '*/*' });
 });
 
 test('reports the size of the picked file without reading it', async () => {

@@ -90,13 +90,21 @@ describe('triggers', () => {
     expect(app.notifications.listPending()[0].title).toBe('明天是外婆的農曆生日');
   });
 
-  test('changing the language rewrites the notifications and the channel name', async () => {
+  test('changing the language rewrites the notifications', async () => {
     const app = await launchSync();
 
     await app.updateRecords('settings', { language: 'en' });
     await waitForSync();
 
     expect(app.notifications.listPending()[0].title).toMatch(/^Tomorrow: Full Moon/);
+  });
+
+  test('changing the language renames the channel', async () => {
+    const app = await launchSync();
+
+    await app.updateRecords('settings', { language: 'en' });
+    await waitForSync();
+
     expect(app.notifications.channelName).toBe('Worship and family reminders');
   });
 

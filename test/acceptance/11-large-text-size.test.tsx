@@ -35,13 +35,14 @@ describe.each([
   const { tabs } = commonStrings[language];
 
   test.each(TAB_NAMES)('no text of the %s tab can be clipped', async (tabName) => {
-    await renderApp({ languageCode });
+    const { crashReporter } = await renderApp({ languageCode });
     await press(tabs.Settings, 'tab');
     await press(settingsStrings[language].textSizes.L, 'radio');
 
     await press(tabs[tabName], 'tab');
 
     expect(screen.getByRole('tab', { name: tabs[tabName] })).toBeSelected();
+    expect(crashReporter.reports).toEqual([]);
     expect(listTexts(isTruncated)).toEqual([]);
     expect(listTexts(isHeightLimited)).toEqual([]);
   });

@@ -26,6 +26,13 @@ test('every row matches the WorshipEvent schema', () => {
   expect(eventRows.filter((row) => !eventSchema.allows(row))).toEqual([]);
 });
 
-test('has 106 yearly and 4 monthly events with distinct ids', () => {
+test('has 106 yearly and 4 monthly events', () => {
+  const isMonthly = (row) => row.dateRule.type === 'monthly';
+
+  expect(eventRows.filter((row) => !isMonthly(row))).toHaveLength(106);
+  expect(eventRows.filter(isMonthly)).toHaveLength(4);
+});
+
+test('the 110 events have distinct ids', () => {
   expect(new Set(eventRows.map((row) => row.id)).size).toBe(110);
 });

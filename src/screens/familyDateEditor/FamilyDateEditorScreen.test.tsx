@@ -77,13 +77,21 @@ describe('adding a date', () => {
     expect(notifications.promptCount).toBe(1);
   });
 
-  test('with the reminder off, the list says so and no permission is requested', async () => {
-    const { notifications } = await fillNewForm();
-    await press('提醒我', 'switch');
+  test('with the reminder off, the list says so', async () => {
+    await fillNewForm();
 
+    await press('提醒我', 'switch');
     await press('儲存');
 
     expect(screen.getByText('不提醒')).toBeOnTheScreen();
+  });
+
+  test('with the reminder off, no permission is requested', async () => {
+    const { notifications } = await fillNewForm();
+
+    await press('提醒我', 'switch');
+    await press('儲存');
+
     expect(notifications.promptCount).toBe(0);
   });
 

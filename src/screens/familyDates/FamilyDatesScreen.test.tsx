@@ -91,13 +91,18 @@ describe('with 200 dates', () => {
 });
 
 describe('damaged storage', () => {
-  test('is reported, and a copy of it is kept', async () => {
-    const storedText = '{"version":1,"records":{"a":{"name":"阿嬤"';
+  const TRUNCATED_TEXT = '{"version":1,"records":{"a":{"name":"阿嬤"';
 
-    const { storage } = await openFamilyDates([], { storedItems: { familyDates: storedText } });
+  test('is reported', async () => {
+    await openFamilyDates([], { storedItems: { familyDates: TRUNCATED_TEXT } });
 
     expect(screen.getByText('有些資料讀不出來')).toBeOnTheScreen();
-    expect(Object.values(storage.items).filter((text) => text === storedText)).toHaveLength(2);
+  });
+
+  test('is copied to a second key', async () => {
+    const { storage } = await openFamilyDates([], { storedItems: { familyDates: TRUNCATED_TEXT } });
+
+    expect(Object.values(storage.items).filter((text) => text === TRUNCATED_TEXT)).toHaveLength(2);
   });
 
   test('one invalid record does not hide the valid ones', async () => {

@@ -52,10 +52,15 @@ describe('an error in a pushed screen', () => {
     expect(crashReporter.reports).toEqual([{ error: ERROR, screenName: 'About' }]);
   });
 
-  test('is shown and announced', async () => {
-    const { accessibility } = await openFailingAboutScreen();
+  test('is shown', async () => {
+    await openFailingAboutScreen();
 
     expect(screen.getByRole('heading', { name: TITLE })).toBeOnTheScreen();
+  });
+
+  test('is announced to a screen reader', async () => {
+    const { accessibility } = await openFailingAboutScreen();
+
     expect(accessibility.announcements).toContain(TITLE);
   });
 

@@ -208,13 +208,14 @@ describe('the clock', () => {
   });
 
   test.each(['1899-12-31', '2101-01-01'])('every tab opens with a clock on %s', async (date) => {
-    await renderOn(date);
+    const { crashReporter } = await renderOn(date);
 
     for (const tab of screen.getAllByRole('tab')) {
       const name = tab.props.accessibilityLabel;
       await press(name, 'tab');
       expect(screen.getByRole('tab', { name })).toBeSelected();
     }
+    expect(crashReporter.reports).toEqual([]);
   });
 });
 

@@ -20,10 +20,15 @@ function renderAppWithRule(rule) {
   return renderApp({ storedItems: createStoredItems({ reminderRules: { rule } }) });
 }
 
-test('a first launch shows the card and requests no permission', async () => {
-  const { notifications } = await renderApp();
+test('a first launch shows the card', async () => {
+  await renderApp();
 
   expect(screen.getByRole('heading', { name: TITLE })).toBeOnTheScreen();
+});
+
+test('a first launch requests no permission', async () => {
+  const { notifications } = await renderApp();
+
   expect(notifications.promptCount).toBe(0);
 });
 

@@ -271,6 +271,7 @@ describe('the queue', () => {
     await reportError();
 
     expect(fetchMock).toHaveBeenCalledTimes(1);
+    expect(listQueuedReports()).toEqual([]);
   });
 
   test('works again after a storage failure', async () => {

@@ -80,8 +80,8 @@ test.each([
   ['no stores', (data) => delete data.stores],
   ['an array for its stores', (data) => (data.stores = [])],
   ['an impossible date', (data) => (data.exportDate = '2027-02-30')],
-])('a backup with %s is rejected', (_description, editData) => {
-  expect(decodeBackup(editBackup(editData)).problem).toBeDefined();
+])('a backup with %s is rejected as truncated', (_description, editData) => {
+  expect(decodeBackup(editBackup(editData))).toEqual({ problem: { cause: 'truncated' } });
 });
 
 test.each([
