@@ -6,7 +6,7 @@ import zhQuestions from './zh-TW/questions.json';
 import { TERM_IDS } from '../domain/almanac/termIds';
 import { WORSHIP_EVENTS } from '../domain/worship/worshipEvents';
 
-test('the 171 almanac terms, 65 worship terms and 27 papers have distinct ids', () => {
+test('the 263 terms have distinct ids', () => {
   expect(TERM_IDS).toHaveLength(263);
   expect(new Set(TERM_IDS).size).toBe(263);
 });
@@ -76,7 +76,7 @@ describe.each(['zh-TW', 'en'])('in %s', (language) => {
     ).toEqual([]);
   });
 
-  test('every event with variant dates says who keeps them', () => {
+  test('every event with variant dates has a date note', () => {
     expect(listEventIdsWhere((event, text) => event.variantDateRules && !text.dateNote)).toEqual(
       [],
     );

@@ -4,10 +4,10 @@ test('joins the characters of a short Chinese phrase', () => {
   expect(preventLineBreak('十六')).toBe('十\u2060六');
 });
 
-test.each(['Feb 8', '謝土地公，再拜地基主'])('leaves "%s" free to wrap', (text) => {
+test.each(['Feb 8', '謝土地公，再拜地基主'])('adds no word joiner to "%s"', (text) => {
   expect(preventLineBreak(text)).toBe(text);
 });
 
-test('facts stay free to wrap at their separator', () => {
+test('adds no word joiner at the separator between facts', () => {
   expect(keepFactsWhole('沖牛・煞西')).toBe('沖\u2060牛・煞\u2060西');
 });

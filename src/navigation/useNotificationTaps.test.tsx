@@ -8,7 +8,7 @@ import { launchApp, press } from '../../test/support/renderApp';
 const BIRTHDAY = createFamilyDate();
 
 /** Schedules the notifications, quits, and launches the app by a tap on the first one. */
-async function launchByTap(options, changeDevice = () => {}) {
+async function launchAppByTap(options, changeDevice = () => {}) {
   const services = await launchApp(createReminderDevice(options));
   await waitForSync();
   await screen.unmount();
@@ -18,7 +18,7 @@ async function launchByTap(options, changeDevice = () => {}) {
   await waitForSync();
 }
 
-async function tapWhileRunning(data) {
+async function tapNotificationWhileRunning(data) {
   const { notifications } = await launchApp(createReminderDevice());
   await waitForSync();
   await act(() => notifications.tapNotification({ data }));
@@ -26,13 +26,13 @@ async function tapWhileRunning(data) {
 
 describe('from a cold start', () => {
   test('an event’s notification opens the event', async () => {
-    await launchByTap({ rules: [createRule()] });
+    await launchAppByTap({ rules: [createRule()] });
 
     expect(screen.getByText('農曆每月十五')).toBeOnTheScreen();
   });
 
   test('going back from the event leads to Today', async () => {
-    await launchByTap({ rules: [createRule()] });
+    await launchAppByTap({ rules: [createRule()] });
 
     await press('返回');
 
@@ -42,19 +42,19 @@ describe('from a cold start', () => {
   test('a merged notification opens the earliest day', async () => {
     const rules = [createRule({ id: 'feast', type: 'feastDay', daysAhead: 2 }), createRule()];
 
-    await launchByTap({ rules });
+    await launchAppByTap({ rules });
 
     expect(screen.getByText('1月22日拜什麼')).toBeOnTheScreen();
   });
 
   test('a birthday’s notification opens the person', async () => {
-    await launchByTap({ familyDates: [BIRTHDAY], rules: [createFamilyRule(BIRTHDAY)] });
+    await launchAppByTap({ familyDates: [BIRTHDAY], rules: [createFamilyRule(BIRTHDAY)] });
 
     expect(screen.getByDisplayValue('阿嬤')).toBeOnTheScreen();
   });
 
   test('a deleted person’s notification opens the family dates', async () => {
-    await launchByTap(
+    await launchAppByTap(
       { familyDates: [BIRTHDAY], rules: [createFamilyRule(BIRTHDAY)] },
       ({ storage }) => delete storage.items.familyDates,
     );
@@ -65,19 +65,19 @@ describe('from a cold start', () => {
 
 describe('while the app is running', () => {
   test('an event’s notification opens the event', async () => {
-    await tapWhileRunning({ date: '2027-01-22', eventId: 'shiwu' });
+    await tapNotificationWhileRunning({ date: '2027-01-22', eventId: 'shiwu' });
 
     expect(screen.getByText('農曆每月十五')).toBeOnTheScreen();
   });
 
   test('an unknown event opens its day', async () => {
-    await tapWhileRunning({ date: '2027-01-22', eventId: 'removed' });
+    await tapNotificationWhileRunning({ date: '2027-01-22', eventId: 'removed' });
 
     expect(screen.getByText('1月22日拜什麼')).toBeOnTheScreen();
   });
 
   test.each([undefined, {}, { date: '2101-01-01' }])('the data %j opens nothing', async (data) => {
-    await tapWhileRunning(data);
+    await tapNotificationWhileRunning(data);
 
     expect(screen.getByText('十二月初三')).toBeOnTheScreen();
   });

@@ -9,17 +9,17 @@ jest.mock('expo-file-system', () => ({
 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-const write = jest.fn();
+const writeMock = jest.fn();
 
 beforeEach(() => {
   jest.resetAllMocks();
-  File.mockImplementation((directory, name) => ({ uri: `${directory}/${name}`, write }));
+  File.mockImplementation((directory, name) => ({ uri: `${directory}/${name}`, write: writeMock }));
 });
 
 test('writes the text to the cache directory and shares that file as JSON', async () => {
   await createNativeBackupFiles().shareFile('backup.json', '{"name":"阿嬤"}');
 
-  expect(write).toHaveBeenCalledWith('{"name":"阿嬤"}');
+  expect(writeMock).toHaveBeenCalledWith('{"name":"阿嬤"}');
   expect(shareAsync).toHaveBeenCalledWith('file:///cache/backup.json', {
     mimeType: 'application/json',
     UTI: 'public.json',
@@ -27,7 +27,7 @@ test('writes the text to the cache directory and shares that file as JSON', asyn
 });
 
 test('shares nothing when the write fails', async () => {
-  write.mockRejectedValue(new Error('No space left on device'));
+  writeMock.mockRejectedValue(new Error('No space left on device'));
 
   await expect(createNativeBackupFiles().shareFile('backup.json', '{}')).rejects.toThrow('space');
   expect(shareAsync).not.toHaveBeenCalled();
@@ -48,13 +48,13 @@ test('returns null on cancellation', async () => {
 });
 
 test('reports the size of the picked file without reading it', async () => {
-  const text = jest.fn();
-  File.pickFileAsync.mockResolvedValue({ canceled: false, result: { size: 2048, text } });
+  const textMock = jest.fn();
+  File.pickFileAsync.mockResolvedValue({ canceled: false, result: { size: 2048, text: textMock } });
 
   const file = await createNativeBackupFiles().pickFile();
 
   expect(file.sizeBytes).toBe(2048);
-  expect(text).not.toHaveBeenCalled();
+  expect(textMock).not.toHaveBeenCalled();
 });
 
 test('reads the text of the picked file', async () => {

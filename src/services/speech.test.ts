@@ -10,7 +10,7 @@ const MAINLAND = { identifier: 'cmn-cn-local', language: 'zh-CN' };
 const TAIWAN = { identifier: 'cmn-tw-local', language: 'zh-TW' };
 const TAIWAN_ONLINE = { identifier: 'cmn-tw-network', language: 'zh-TW' };
 
-function speakWithVoices(voices) {
+function speakTextWithVoices(voices) {
   getAvailableVoicesAsync.mockResolvedValue(voices);
   return createNativeSpeech().speakText('尾牙', 'zh-TW');
 }
@@ -21,7 +21,7 @@ beforeEach(() => {
 });
 
 test('prefers the offline Taiwanese voice, which Android selects by identifier', async () => {
-  await speakWithVoices([MAINLAND, TAIWAN_ONLINE, TAIWAN]);
+  await speakTextWithVoices([MAINLAND, TAIWAN_ONLINE, TAIWAN]);
 
   const expectedVoice = { ios: undefined, android: 'cmn-tw-local' }[Platform.OS];
   expect(speak).toHaveBeenCalledWith(
@@ -31,19 +31,19 @@ test('prefers the offline Taiwanese voice, which Android selects by identifier',
 });
 
 test('uses another Mandarin voice when there is no Taiwanese one', async () => {
-  await speakWithVoices([CANTONESE, MAINLAND]);
+  await speakTextWithVoices([CANTONESE, MAINLAND]);
 
   expect(speak).toHaveBeenCalledWith('尾牙', expect.objectContaining({ language: 'zh-CN' }));
 });
 
 test('reports no voice when only Cantonese and online voices exist', async () => {
-  expect(await speakWithVoices([CANTONESE, TAIWAN_ONLINE])).toBe('no-voice');
+  expect(await speakTextWithVoices([CANTONESE, TAIWAN_ONLINE])).toBe('no-voice');
 });
 
 test('reports a failure of the speech engine', async () => {
   speak.mockImplementation((_text, options) => options.onError(new Error('Synthesis failed')));
 
-  expect(await speakWithVoices([TAIWAN])).toBe('failed');
+  expect(await speakTextWithVoices([TAIWAN])).toBe('failed');
 });
 
 test('does not start after a stop that came during the voice lookup', async () => {

@@ -46,7 +46,7 @@ test('names the person of a birthday', () => {
   });
 });
 
-test('words a death anniversary soberly', () => {
+test('uses the memorial text for a death anniversary', () => {
   const familyDates = [createFamilyDate({ kind: 'deathAnniversary', name: '阿祖' })];
 
   expect(composeTexts([], { familyDates })[0]).toEqual({

@@ -53,7 +53,7 @@ describe('triggers', () => {
     expect(notifications.scheduleCallCount).toBe(128);
   });
 
-  test('returning to the foreground leaves unchanged notifications alone', async () => {
+  test('returning to the foreground does not reschedule unchanged notifications', async () => {
     const app = await launchSync();
 
     await app.enterForeground();
@@ -206,10 +206,10 @@ describe('failures', () => {
     ['the rules are corrupt', ({ items }) => (items.reminderRules = '{')],
     ['the family dates are corrupt', ({ items }) => (items.familyDates = '{')],
     ['the rules are from a newer version', ({ items }) => (items.reminderRules = '{"version":9}')],
-  ])('pending notifications are kept when %s', async (_name, breakStorage) => {
+  ])('pending notifications are kept when %s', async (_name, injectStorageFault) => {
     const services = await createScheduledDevice({ familyDates: [createFamilyDate()] });
     const expectedRequests = services.notifications.listPending();
-    breakStorage(services.storage);
+    injectStorageFault(services.storage);
 
     const { notifications } = await launchSync(services);
 

@@ -62,7 +62,7 @@ test('Reset can be undone', async () => {
   expect(listItemNames({ checked: true })).toEqual(['水果']);
 });
 
-test('ticks over 7 days old bring an offer to start again', async () => {
+test('ticks over 7 days old show the prompt to start again', async () => {
   const offeringChecks = createTicks('dijizhu', ['fruit'], '2026-12-22T02:00:00.000Z');
   await openChecklist('dijizhu', { offeringChecks });
 

@@ -42,7 +42,7 @@ const optionsArbitrary = fc.record({
   height: fc.integer({ min: 110, max: 700 }),
 });
 
-function assertForAnyWidget(assertTree) {
+function assertTreeProperty(assertTree) {
   fc.assert(
     fc.property(optionsArbitrary, (options) => assertTree(createTree(options), options)),
     PROPERTY_OPTIONS,
@@ -70,14 +70,14 @@ test('the large widget adds the Gregorian date, the year and the clash', () => {
   );
 });
 
-test('a list of which no term fits points to the app', () => {
+test('a list of which no term fits reads “See app”', () => {
   const tree = createTree({ date: '2027-02-20', language: 'en', width: 130, height: 110 });
 
   expect(listTexts(tree).slice(-2)).toEqual(['✕', 'See app']);
 });
 
 test('no text is under 18 at any size', () => {
-  assertForAnyWidget((tree) => {
+  assertTreeProperty((tree) => {
     const fontSizes = listNodes(tree).flatMap((node) => node.fontSize ?? []);
 
     expect(Math.min(...fontSizes)).toBeGreaterThanOrEqual(18);
@@ -85,19 +85,19 @@ test('no text is under 18 at any size', () => {
 });
 
 test('the content is never taller than the widget', () => {
-  assertForAnyWidget((tree, { height }) => {
+  assertTreeProperty((tree, { height }) => {
     expect(measureContentHeight(tree)).toBeLessThanOrEqual(height);
   });
 });
 
 test('the content of a box is never taller than the box', () => {
-  assertForAnyWidget((tree) => {
+  assertTreeProperty((tree) => {
     expect(listNodes(tree).filter((node) => measureContentHeight(node) > node.height)).toEqual([]);
   });
 });
 
 test('every length is an integer, as Glance requires', () => {
-  assertForAnyWidget((tree) => {
+  assertTreeProperty((tree) => {
     const numbers = listNodes(tree)
       .flatMap(Object.values)
       .filter((value) => typeof value === 'number');

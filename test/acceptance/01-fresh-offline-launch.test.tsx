@@ -2,25 +2,25 @@ import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../support/renderApp';
 
-const ENGLISH = { now: '2027-01-23T10:00+08:00', languageCode: 'en' };
+const ENGLISH_OPTIONS = { now: '2027-01-23T10:00+08:00', languageCode: 'en' };
 
 afterEach(() => jest.restoreAllMocks());
 
 test('a fresh install shows today’s lunar date', async () => {
-  await renderApp(ENGLISH);
+  await renderApp(ENGLISH_OPTIONS);
 
   expect(screen.getByText('12th lunar month 16th')).toBeOnTheScreen();
 });
 
 test('a fresh install shows favourable and unfavourable terms', async () => {
-  await renderApp(ENGLISH);
+  await renderApp(ENGLISH_OPTIONS);
 
   expect(screen.getByRole('button', { name: /^Good, Wedding/ })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Avoid, Travel/ })).toBeOnTheScreen();
 });
 
 test('a fresh install shows twelve hour rows', async () => {
-  await renderApp(ENGLISH);
+  await renderApp(ENGLISH_OPTIONS);
 
   expect(screen.getAllByRole('button', { name: /[ap]m, (Good|Avoid)/ })).toHaveLength(12);
 });
@@ -28,7 +28,7 @@ test('a fresh install shows twelve hour rows', async () => {
 test('launching reports no error', async () => {
   const consoleError = jest.spyOn(console, 'error');
 
-  await renderApp(ENGLISH);
+  await renderApp(ENGLISH_OPTIONS);
 
   expect(screen.queryByRole('alert')).toBeNull();
   expect(consoleError).not.toHaveBeenCalled();
@@ -37,7 +37,7 @@ test('launching reports no error', async () => {
 test('launching makes no network request', async () => {
   const fetchSpy = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('Offline'));
 
-  await renderApp(ENGLISH);
+  await renderApp(ENGLISH_OPTIONS);
 
   expect(fetchSpy).not.toHaveBeenCalled();
 });

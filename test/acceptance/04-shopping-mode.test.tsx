@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { listItemNames, openHouseSpiritGuide, toggleItem } from '../support/offerings';
 import { createStoredItems, press, renderApp } from '../support/renderApp';
 
-async function tickTwoAndOpenShoppingMode(options = {}) {
+async function tickTwoItemsAndOpenShoppingMode(options = {}) {
   await renderApp({ languageCode: 'en', ...options });
   await openHouseSpiritGuide();
   await toggleItem('Fruit');
@@ -13,14 +13,14 @@ async function tickTwoAndOpenShoppingMode(options = {}) {
 }
 
 test('the 2 of 5 offerings ticked in the guide are ticked in shopping mode', async () => {
-  await tickTwoAndOpenShoppingMode();
+  await tickTwoItemsAndOpenShoppingMode();
 
   expect(listItemNames()).toHaveLength(5);
   expect(listItemNames({ checked: true })).toEqual(['Fruit', 'Rice wine']);
 });
 
 test('the counter says 3 remaining', async () => {
-  await tickTwoAndOpenShoppingMode();
+  await tickTwoItemsAndOpenShoppingMode();
 
   expect(screen.getByRole('progressbar', { name: '3 remaining' })).toHaveTextContent('3remaining');
 });
@@ -33,7 +33,7 @@ test.each([
   ['L', 2],
 ])('all row text is at least 28 at size %s and font scale %d', async (textSize, fontScale) => {
   const storedItems = createStoredItems({ settings: { textSize } });
-  await tickTwoAndOpenShoppingMode({ storedItems, fontScale });
+  await tickTwoItemsAndOpenShoppingMode({ storedItems, fontScale });
 
   const fontSizes = screen
     .getAllByRole('checkbox')

@@ -6,7 +6,7 @@ async function reopenGuide(services) {
   await openHouseSpiritGuide();
 }
 
-async function tickTwoAndRestart() {
+async function tickTwoItemsAndRestart() {
   const services = await renderApp({ languageCode: 'en' });
   await openHouseSpiritGuide();
   await toggleItem('Fruit');
@@ -16,13 +16,13 @@ async function tickTwoAndRestart() {
 }
 
 test('ticks survive a force-quit', async () => {
-  await tickTwoAndRestart();
+  await tickTwoItemsAndRestart();
 
   expect(listItemNames({ checked: true })).toEqual(['Fruit', 'Rice wine']);
 });
 
 test('Reset unticks every item', async () => {
-  await tickTwoAndRestart();
+  await tickTwoItemsAndRestart();
   await press(/^Shopping mode/);
 
   await press('Reset ticks');
@@ -31,7 +31,7 @@ test('Reset unticks every item', async () => {
 });
 
 test('a reset survives a force-quit', async () => {
-  const services = await tickTwoAndRestart();
+  const services = await tickTwoItemsAndRestart();
   await press('Reset ticks');
 
   await reopenGuide(services);

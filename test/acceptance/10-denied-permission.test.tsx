@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { createRule } from '../support/reminderRecords';
-import { getSwitch, openReminders, pressAndSync, returnToApp } from '../support/reminders';
+import {
+  getSwitch,
+  openReminders,
+  pressAndSync,
+  enterForegroundAndSync,
+} from '../support/reminders';
 import { press } from '../support/renderApp';
 
 async function enableRuleWhileDenied() {
@@ -38,7 +43,7 @@ test('granting the permission schedules everything on return', async () => {
   const services = await enableRuleWhileDenied();
 
   services.notifications.permission = 'granted';
-  await returnToApp(services);
+  await enterForegroundAndSync(services);
 
   expect(services.notifications.listPending()).toHaveLength(64);
   expect(screen.queryByRole('alert')).toBeNull();

@@ -2,17 +2,17 @@ import type { Alerts, Confirmation } from '../../src/services/alerts';
 
 export interface FakeAlerts extends Alerts {
   /** The answer to every confirmation. */
-  confirms: boolean;
+  shouldConfirm: boolean;
   confirmations: Confirmation[];
 }
 
 export function createFakeAlerts(): FakeAlerts {
   const alerts: FakeAlerts = {
-    confirms: true,
+    shouldConfirm: true,
     confirmations: [],
     async confirmDestructiveAction(confirmation) {
       alerts.confirmations.push(confirmation);
-      return alerts.confirms;
+      return alerts.shouldConfirm;
     },
   };
   return alerts;

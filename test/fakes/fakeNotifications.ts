@@ -44,14 +44,14 @@ export function createFakeNotifications(clock: FakeClock): FakeNotifications {
     pendingRequests = pendingRequests.filter((request) => request.id !== id);
   }
 
-  function throwIfFailing(id: string): void {
+  function assertBelowCallLimit(id: string): void {
     if (fake.scheduleCallCount >= fake.maxScheduleCallCount) {
       throw new Error(`Simulated scheduling failure for id ${id}`);
     }
   }
 
   async function scheduleNotification(request: NotificationRequest): Promise<void> {
-    throwIfFailing(request.id);
+    assertBelowCallLimit(request.id);
     removeRequest(request.id);
     if (pendingRequests.length >= MAX_PENDING_COUNT) {
       throw new RangeError(`id ${request.id} exceeds ${MAX_PENDING_COUNT} pending notifications`);
@@ -82,7 +82,7 @@ export function createFakeNotifications(clock: FakeClock): FakeNotifications {
     scheduleNotification,
     cancelNotification: async (id) => removeRequest(id),
     async showNotification(text) {
-      throwIfFailing('immediate');
+      assertBelowCallLimit('immediate');
       deliverDueRequests();
       deliveredRequests.push({ ...text, id: 'immediate', fireAt: clock.getNow(), data: {} });
     },

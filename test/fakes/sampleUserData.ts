@@ -56,9 +56,9 @@ export function createUserData(overrides: Partial<UserData> = {}): UserData {
   };
 }
 
-/** Returns `count` birthdays with distinct ids and names, both starting with `prefix`. */
-export function createFamilyDates(count: number, prefix: string): UserData['familyDates'] {
-  const ids = Array.from({ length: count }, (_, index) => `${prefix}${index + 1}`);
+/** Returns `birthdayCount` birthdays with distinct ids and names, both starting with `prefix`. */
+export function createFamilyDates(birthdayCount: number, prefix: string): UserData['familyDates'] {
+  const ids = Array.from({ length: birthdayCount }, (_, index) => `${prefix}${index + 1}`);
   return indexById(ids.map((id) => ({ ...GRANDMOTHER_BIRTHDAY, id, name: id })));
 }
 

@@ -21,9 +21,9 @@ export function createFamilyRecords(familyDates) {
   return { familyDates: indexById(familyDates), reminderRules: indexById(rules) };
 }
 
-/** Returns `count` birthdays that are spread over the months, days and animals. */
-export function createBirthdays(count) {
-  return Array.from({ length: count }, (_, index) =>
+/** Returns `birthdayCount` birthdays that are spread over the months, days and animals. */
+export function createBirthdays(birthdayCount) {
+  return Array.from({ length: birthdayCount }, (_, index) =>
     createFamilyDate({
       name: `家人${index + 1}`,
       lunarMonth: (index % 12) + 1,

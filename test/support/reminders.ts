@@ -42,7 +42,7 @@ export async function pressAndSync(name, role) {
   await waitForSync();
 }
 
-export async function returnToApp({ lifecycle }) {
+export async function enterForegroundAndSync({ lifecycle }) {
   await act(() => lifecycle.enterForeground());
   await waitForSync();
 }

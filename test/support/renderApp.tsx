@@ -38,7 +38,7 @@ export async function press(name, role = 'button') {
 }
 
 /** Delivers every tap before React renders again. */
-export async function tapRepeatedly(element, tapCount) {
+export async function tapElementRepeatedly(element, tapCount) {
   await act(async () => {
     for (let tapIndex = 0; tapIndex < tapCount; tapIndex += 1) element.props.onClick({});
   });

@@ -92,11 +92,14 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     [{ theme: 'light' }, 'dark', '#FFFDF8'],
     [{ theme: 'dark' }, 'light', '#241C18'],
     [{ theme: 'dark', highContrast: true }, 'light', '#000000'],
-  ])('with %j on a %s phone, the background is %s', (preferences, colorScheme, expectedColor) => {
-    const tree = renderWidget({ snapshot: createSnapshotJson(preferences), colorScheme });
+  ])(
+    'with %j and the system colour scheme %s, the background is %s',
+    (preferences, colorScheme, expectedColor) => {
+      const tree = renderWidget({ snapshot: createSnapshotJson(preferences), colorScheme });
 
-    expect(getBackground(tree)).toBe(expectedColor);
-  });
+      expect(getBackground(tree)).toBe(expectedColor);
+    },
+  );
 
   test.each(['1899-12-31T23:59:59+08:00', '2101-01-01T00:00+08:00'])(
     'shows a message when the clock reads %s',

@@ -31,7 +31,7 @@ describe('getZodiacProfile', () => {
   });
 });
 
-test('listClashingMembers returns the living of the clashing animal, and marks 正沖', () => {
+test('listClashingMembers returns the living members of the clashing animal, and marks 正沖', () => {
   const familyDates = [
     { name: 'rooster aged 46', lunarYear: 1981 },
     { name: 'rooster aged 34', lunarYear: 1993 },

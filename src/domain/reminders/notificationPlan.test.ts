@@ -48,7 +48,7 @@ describe('timing', () => {
     expect(plan.notifications[0].fireAt).toEqual(new Date('2027-01-22T23:59'));
   });
 
-  test('skips a reminder whose time has come', () => {
+  test('skips a reminder whose fire time equals now', () => {
     const plan = createPlan([createRule()], { now: '2027-01-21T08:00' });
 
     expect(plan.notifications[0].fireAt).toEqual(new Date('2027-02-05T08:00'));
@@ -115,7 +115,7 @@ describe('coverage', () => {
     ['the major festivals', 'festival', 'major', 'songshen'],
     ['all festivals', 'festival', null, 'laba'],
     ['the feast of the 16th', 'feastDay', 'zuoya-16', 'weiya'],
-  ])('a rule for %s starts with the right event', (_name, type, targetId, expectedId) => {
+  ])('a rule for %s starts with the expected event', (_name, type, targetId, expectedId) => {
     const [notification] = createPlan([createEventRule(type, targetId)]).notifications;
 
     expect(listSubjectIds(notification)[0]).toBe(expectedId);
@@ -185,7 +185,7 @@ describe('the limit of 64', () => {
     expect(notifications.at(-1).reminders[0].date).toBe('2027-12-17');
   });
 
-  test('only the first notification left out asks to open the app', () => {
+  test('only the first notification over the limit asks to open the app', () => {
     const familyDates = [createFamilyDate({ lunarMonth: 11, lunarDay: 20 })];
 
     const { notifications } = createPlan(createHourlyRules(6), { familyDates });

@@ -48,16 +48,16 @@ function getUserItems({ storage }) {
 test('a backup restored onto a fresh install survives a restart and exports the same', async () => {
   const { text } = await exportBackup(await openBackup(SAMPLE_USER_DATA));
   await screen.unmount();
-  const newPhone = await openBackup();
+  const newDevice = await openBackup();
 
-  await pickFile(newPhone, createPickedFile(text));
+  await pickFile(newDevice, createPickedFile(text));
   await press('加到這支手機');
   await screen.findByText('還原好了');
-  await restartApp(newPhone);
+  await restartApp(newDevice);
   await navigateToBackup();
 
   expect(text).toContain('阿嬤');
-  expect((await exportBackup(newPhone)).text).toBe(text);
+  expect((await exportBackup(newDevice)).text).toBe(text);
 });
 
 describe('exporting', () => {
@@ -208,7 +208,7 @@ test('restoring enabled rules asks for the notification permission', async () =>
 });
 
 describe('when the restored data cannot be saved', () => {
-  async function restoreWithFailingWrites() {
+  async function restoreBackupWithFailingWrites() {
     const services = await openBackup();
     await pickFile(services);
     services.storage.failsWrites = true;
@@ -218,13 +218,13 @@ describe('when the restored data cannot be saved', () => {
   }
 
   test('the screen does not claim success', async () => {
-    await restoreWithFailingWrites();
+    await restoreBackupWithFailingWrites();
 
     expect(screen.queryByText('還原好了')).toBeNull();
   });
 
   test('one retry saves every store', async () => {
-    const services = await restoreWithFailingWrites();
+    const services = await restoreBackupWithFailingWrites();
     services.storage.failsWrites = false;
 
     await press('全部再存一次');

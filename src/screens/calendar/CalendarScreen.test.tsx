@@ -72,7 +72,7 @@ describe('the month view', () => {
 });
 
 describe('the year list', () => {
-  test('leaves out minor events at first', async () => {
+  test('omits minor events by default', async () => {
     await openYearList();
 
     expect(screen.queryByText('清水祖師聖誕')).toBeNull();

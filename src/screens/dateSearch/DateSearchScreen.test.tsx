@@ -32,7 +32,7 @@ function listResultDates() {
   return listResultLabels().map((label) => label.split(' ')[0]);
 }
 
-async function selectFromAllActivities(query, name) {
+async function selectActivityFromFullList(query, name) {
   await press(/^更多/);
   await typeText('搜尋要做的事', query);
   await press(name);
@@ -48,7 +48,7 @@ describe('the activity', () => {
   test('can be a funeral term from the searchable list', async () => {
     await openSearch();
 
-    await selectFromAllActivities('撿骨', '撿骨，啟鑽');
+    await selectActivityFromFullList('撿骨', '撿骨，啟鑽');
 
     expect(screen.getByRole('radio', { name: '撿骨，啟鑽' })).toBeChecked();
   });
@@ -326,7 +326,7 @@ describe('a search without results', () => {
 
   test('moves the range when that match is over 366 days from the start', async () => {
     await openSearch();
-    await selectFromAllActivities('雇傭', /^請人做事/);
+    await selectActivityFromFullList('雇傭', /^請人做事/);
     await press('找好日子');
 
     await press('改從那天開始找');

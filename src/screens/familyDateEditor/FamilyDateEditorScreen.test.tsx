@@ -9,7 +9,7 @@ import {
   createStoredItems,
   press,
   restartApp,
-  tapRepeatedly,
+  tapElementRepeatedly,
   typeText,
 } from '../../../test/support/renderApp';
 import { openFamilyDates, renderFamilyApp } from '../../../test/support/renderFamilyApp';
@@ -31,7 +31,7 @@ async function editFirstDate(familyDateFields = [{}], options = {}) {
   return services;
 }
 
-function editWithRules(reminderRules) {
+function editDateWithRules(reminderRules) {
   const { familyDates } = createFamilyRecords([createFamilyDate()]);
   return editFirstDate([], { storedItems: createStoredItems({ familyDates, reminderRules }) });
 }
@@ -62,7 +62,7 @@ describe('adding a date', () => {
   test('a double tap on Save stores one date and one rule', async () => {
     const services = await fillNewForm();
 
-    await tapRepeatedly(screen.getByRole('button', { name: '儲存' }), 2);
+    await tapElementRepeatedly(screen.getByRole('button', { name: '儲存' }), 2);
 
     expect(listStoredRecords(services, 'familyDates')).toHaveLength(1);
     expect(listStoredRecords(services, 'reminderRules')).toHaveLength(1);
@@ -107,7 +107,7 @@ describe('adding a date', () => {
 
   test('asks before discarding what was typed', async () => {
     const { alerts } = await fillNewForm();
-    alerts.confirms = false;
+    alerts.shouldConfirm = false;
 
     await press('返回');
 
@@ -217,7 +217,7 @@ describe('editing a date', () => {
   });
 
   test('saving creates a missing rule', async () => {
-    const services = await editWithRules({});
+    const services = await editDateWithRules({});
 
     await press('儲存');
 
@@ -226,7 +226,7 @@ describe('editing a date', () => {
 
   test('saving keeps the first of several rules, with its timing', async () => {
     const rule = { type: 'lunarBirthday', targetId: '阿嬤', time: '09:30', enabled: false };
-    const services = await editWithRules({
+    const services = await editDateWithRules({
       first: { ...rule, id: 'first', daysAhead: 7 },
       second: { ...rule, id: 'second', daysAhead: 2 },
     });
@@ -251,7 +251,7 @@ describe('deleting a date', () => {
 
   test('changes nothing when the confirmation is declined', async () => {
     const services = await editFirstDate();
-    services.alerts.confirms = false;
+    services.alerts.shouldConfirm = false;
 
     await press('刪除這個日子');
 
@@ -261,7 +261,7 @@ describe('deleting a date', () => {
 });
 
 describe('a failed write', () => {
-  async function saveWithFailingStorage() {
+  async function saveDateWithFailingWrites() {
     const services = await fillNewForm();
     services.storage.failsWrites = true;
     await press('儲存');
@@ -269,14 +269,14 @@ describe('a failed write', () => {
   }
 
   test('is reported, and the date stays in the list', async () => {
-    await saveWithFailingStorage();
+    await saveDateWithFailingWrites();
 
     expect(screen.getByText('剛才的變更還沒存好')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /^阿嬤，/ })).toBeOnTheScreen();
   });
 
   test('one retry stores the date and its rule', async () => {
-    const services = await saveWithFailingStorage();
+    const services = await saveDateWithFailingWrites();
     services.storage.failsWrites = false;
 
     await press('再存一次');

@@ -60,7 +60,7 @@ describe('the list', () => {
     expect(screen.getByRole('button', { name: /，對年，農曆四月初三$/ })).toBeOnTheScreen();
   });
 
-  test('shows the countdown of an imminent death anniversary in ink', async () => {
+  test('shows the countdown of an imminent death anniversary in the plain text colour', async () => {
     await openFamilyDates([{ kind: 'deathAnniversary', lunarMonth: 1, lunarDay: 4 }]);
 
     const row = screen.getByRole('button', { name: /^阿嬤，明天/ });

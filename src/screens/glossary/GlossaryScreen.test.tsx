@@ -55,7 +55,7 @@ test('a search covers the questions and every subject, whichever is selected', a
   expect(screen.getByRole('button', { name: '拜拜用什麼水果？' })).toBeOnTheScreen();
 });
 
-test('a search without results offers the way back to the list', async () => {
+test('a search without results can be cleared to restore the list', async () => {
   await openGlossary();
   await typeText(SEARCH_LABEL, '太空船');
   expect(screen.getByText('找不到這個詞')).toBeOnTheScreen();

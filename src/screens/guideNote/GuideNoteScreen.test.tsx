@@ -56,7 +56,7 @@ test('a longer note is refused with the excess', async () => {
 
 test('declining to discard keeps the text', async () => {
   const { alerts } = await typeNewNote('麵線');
-  alerts.confirms = false;
+  alerts.shouldConfirm = false;
 
   await press('返回');
 

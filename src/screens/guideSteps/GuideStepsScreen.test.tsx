@@ -12,7 +12,7 @@ async function startSteps({ hasVoice = true } = {}) {
 }
 
 async function advanceSteps(stepCount) {
-  for (let count = 0; count < stepCount; count += 1) await press('下一步');
+  for (let stepIndex = 0; stepIndex < stepCount; stepIndex += 1) await press('下一步');
 }
 
 describe('moving between steps', () => {
@@ -74,7 +74,7 @@ describe('reading aloud', () => {
     ]);
   });
 
-  test('stays silent on later steps once stopped', async () => {
+  test('does not read later steps once stopped', async () => {
     const { speech } = await startSteps();
     await press('停止朗讀');
 
@@ -83,7 +83,7 @@ describe('reading aloud', () => {
     expect(speech.isSpeaking()).toBe(false);
   });
 
-  test('gives the step to the screen reader while silent', async () => {
+  test('announces the step to a screen reader while stopped', async () => {
     const { accessibility } = await startSteps();
     await press('停止朗讀');
 

@@ -13,7 +13,7 @@ test('lists a guide once when two of the days share it', () => {
   expect(listGuideIds('2027-11-28')).toEqual(['chuyi-shiwu', 'tudigong']);
 });
 
-test('omits a monthly rite that the household does not keep', () => {
+test('omits a monthly rite that the household does not observe', () => {
   expect(listGuideIds('2027-11-28', { ...DEFAULT_PREFERENCES, observesFeastDays: false })).toEqual([
     'chuyi-shiwu',
     'dongzhi',

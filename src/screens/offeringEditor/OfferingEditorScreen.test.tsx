@@ -34,8 +34,8 @@ function listStoredNames(services) {
   return listStoredRecords(services, 'customOfferings').map(({ name }) => name);
 }
 
-function createNames(count) {
-  return Array.from({ length: count }, (_, index) => `供品 ${index}`);
+function createNames(nameCount) {
+  return Array.from({ length: nameCount }, (_, index) => `供品 ${index}`);
 }
 
 describe('a bundled item', () => {
@@ -161,7 +161,7 @@ describe('adding an item', () => {
 
   test('leaving with typed text asks first', async () => {
     const { alerts } = await openEditor();
-    alerts.confirms = false;
+    alerts.shouldConfirm = false;
     await typeText(NAME_LABEL, '打火機');
 
     await press('返回');
@@ -194,7 +194,7 @@ describe('removing a custom item', () => {
 
   test('keeps it when the confirmation is declined', async () => {
     const services = await openEditor(RECORDS);
-    services.alerts.confirms = false;
+    services.alerts.shouldConfirm = false;
 
     await press('刪除「打火機」');
 

@@ -31,13 +31,13 @@ beforeEach(() => {
 
 afterEach(() => jest.restoreAllMocks());
 
-test('the crash reporter knows the first screen', async () => {
+test('the crash reporter receives the name of the first screen', async () => {
   const { crashReporter } = await renderApp();
 
   expect(crashReporter.screenName).toBe('Today');
 });
 
-test('the crash reporter follows navigation', async () => {
+test('the crash reporter receives the screen name after navigation', async () => {
   const { crashReporter } = await renderApp();
 
   await press('月曆', 'tab');
@@ -64,7 +64,7 @@ describe('an error in a pushed screen', () => {
     expect(accessibility.announcements).toContain(TITLE);
   });
 
-  test('leaves the way back', async () => {
+  test('keeps the back button working', async () => {
     await openFailingAboutScreen();
 
     await press('返回');

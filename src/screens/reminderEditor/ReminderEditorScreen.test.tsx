@@ -123,7 +123,7 @@ test('deletes a rule after confirmation', async () => {
 
 test('keeps a rule when its deletion is cancelled', async () => {
   const services = await openStoredRule(createRule());
-  services.alerts.confirms = false;
+  services.alerts.shouldConfirm = false;
 
   await pressAndSync('刪除這個提醒');
 

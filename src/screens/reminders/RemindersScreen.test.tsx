@@ -11,7 +11,7 @@ import {
 } from '../../../test/support/reminders';
 import { press } from '../../../test/support/renderApp';
 
-const NEVER_ASKED = { permission: 'undetermined' };
+const UNDETERMINED_PERMISSION = { permission: 'undetermined' };
 
 describe('the list', () => {
   test('when empty, adds 初一十五 in one tap', async () => {
@@ -87,14 +87,14 @@ describe('the permission', () => {
   test('is not requested at launch', async () => {
     const { notifications } = await openReminders({
       rules: [createRule()],
-      notifications: NEVER_ASKED,
+      notifications: UNDETERMINED_PERMISSION,
     });
 
     expect(notifications.promptCount).toBe(0);
   });
 
   test('is requested when the first rule is enabled', async () => {
-    const { notifications } = await openReminders({ notifications: NEVER_ASKED });
+    const { notifications } = await openReminders({ notifications: UNDETERMINED_PERMISSION });
 
     await pressAndSync('初一、十五提醒我');
 
@@ -103,7 +103,7 @@ describe('the permission', () => {
   });
 
   test('shows the banner when the prompt is refused', async () => {
-    await openReminders({ notifications: { ...NEVER_ASKED, promptAnswer: 'denied' } });
+    await openReminders({ notifications: { ...UNDETERMINED_PERMISSION, promptAnswer: 'denied' } });
 
     await pressAndSync('初一、十五提醒我');
 
@@ -113,7 +113,7 @@ describe('the permission', () => {
   test('can be requested from the banner for restored rules', async () => {
     const { notifications } = await openReminders({
       rules: [createRule()],
-      notifications: NEVER_ASKED,
+      notifications: UNDETERMINED_PERMISSION,
     });
 
     await pressAndSync('允許通知');

@@ -12,7 +12,7 @@ import {
   press,
   renderApp,
   restartApp,
-  tapRepeatedly,
+  tapElementRepeatedly,
 } from '../../../test/support/renderApp';
 import { readStoredRecords } from '../../../test/support/storedRecords';
 import { Text } from '../../ui/Text';
@@ -69,7 +69,7 @@ describe('ticking', () => {
     expect(haptics.selectionCount).toBe(1);
   });
 
-  test('a screen reader hears the new count', async () => {
+  test('the new count is announced to a screen reader', async () => {
     const { accessibility } = await openGuideList();
 
     await toggleItem('水果');
@@ -91,7 +91,7 @@ describe('ticking', () => {
   ])('%d taps within one frame store the ticks %j', async (tapCount, expectedNames) => {
     const services = await openGuideList();
 
-    await tapRepeatedly(screen.getByRole('checkbox', { name: /^水果/ }), tapCount);
+    await tapElementRepeatedly(screen.getByRole('checkbox', { name: /^水果/ }), tapCount);
     await restartApp(services);
     await openShoppingMode('dijizhu');
 
@@ -159,7 +159,7 @@ describe('Reset', () => {
 
   test('Undo works after two taps on Reset within one frame', async () => {
     await openGuideList({ offeringChecks: TWO_TICKS });
-    await tapRepeatedly(screen.getByRole('button', { name: '清除勾選' }), 2);
+    await tapElementRepeatedly(screen.getByRole('button', { name: '清除勾選' }), 2);
 
     await press('復原勾選');
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { press, renderApp, typeText } from '../../../test/support/renderApp';
 
-async function openFromGlossary(label) {
+async function openTermFromGlossary(label) {
   await renderApp();
   await press('拜拜', 'tab');
   await press(/名詞解釋/);
@@ -85,13 +85,13 @@ test('the sheet of a term that is not an activity has no date search', async () 
 });
 
 test('the sheet of an activity that is never favourable has no date search', async () => {
-  await openFromGlossary('詞訟');
+  await openTermFromGlossary('詞訟');
 
   expect(screen.queryByRole('button', { name: /^找適合/ })).not.toBeOnTheScreen();
 });
 
 test('the date search opens from a sheet above the glossary', async () => {
-  await openFromGlossary('安葬');
+  await openTermFromGlossary('安葬');
 
   await press('找適合安葬的日子');
 
@@ -99,13 +99,13 @@ test('the date search opens from a sheet above the glossary', async () => {
 });
 
 test('a paper’s sheet shows its drawing', async () => {
-  await openFromGlossary('天公金');
+  await openTermFromGlossary('天公金');
 
   expect(screen.getByTestId('paper-figure')).toBeOnTheScreen();
 });
 
 test('the sheet of 聖筊 leads to 擲筊', async () => {
-  await openFromGlossary('聖筊');
+  await openTermFromGlossary('聖筊');
 
   await press('什麼是擲筊？');
 

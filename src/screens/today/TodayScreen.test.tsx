@@ -3,19 +3,19 @@ import { act, screen } from '@testing-library/react-native';
 import { IGNORE_WORD_JOINERS } from '../../../test/support/ignoreWordJoiners';
 import { press, renderApp, swipe } from '../../../test/support/renderApp';
 
-function renderOn(date, time = '10:00') {
+function renderAppOnDate(date, time = '10:00') {
   return renderApp({ now: `${date}T${time}+08:00` });
 }
 
 describe('the top block', () => {
   test('says what to do on a worship day', async () => {
-    await renderOn('2027-01-23');
+    await renderAppOnDate('2027-01-23');
 
     expect(screen.getByText('謝土地公，再拜地基主')).toBeOnTheScreen();
   });
 
   test('怎麼拜 opens the only guide of the shown date', async () => {
-    await renderOn('2027-02-13');
+    await renderAppOnDate('2027-02-13');
     await press('後一天');
 
     await press('怎麼拜');
@@ -24,7 +24,7 @@ describe('the top block', () => {
   });
 
   test('怎麼拜 lists the guides of a day with several', async () => {
-    await renderOn('2027-01-23');
+    await renderAppOnDate('2027-01-23');
 
     await press('怎麼拜');
 
@@ -32,7 +32,7 @@ describe('the top block', () => {
   });
 
   test('要買什麼 opens the day’s shopping list', async () => {
-    await renderOn('2027-01-23');
+    await renderAppOnDate('2027-01-23');
 
     await press('要買什麼');
 
@@ -40,7 +40,7 @@ describe('the top block', () => {
   });
 
   test('the headline opens the event', async () => {
-    await renderOn('2027-01-23');
+    await renderAppOnDate('2027-01-23');
 
     await press('今天拜什麼，尾牙，謝土地公，再拜地基主，看由來和日期');
 
@@ -48,7 +48,7 @@ describe('the top block', () => {
   });
 
   test('counts down to the next worship day', async () => {
-    await renderOn('2027-01-23');
+    await renderAppOnDate('2027-01-23');
 
     expect(
       screen.getByRole('button', { name: '接下來，送神，十二月廿四，還有 8 天' }),
@@ -56,7 +56,7 @@ describe('the top block', () => {
   });
 
   test('is worded for the date when it is not today', async () => {
-    await renderOn('2027-01-22');
+    await renderAppOnDate('2027-01-22');
 
     await press('後一天');
 
@@ -65,19 +65,19 @@ describe('the top block', () => {
   });
 
   test('says on the eve that the rite starts tonight', async () => {
-    await renderOn('2027-02-13');
+    await renderAppOnDate('2027-02-13');
 
     expect(screen.getByText(/^就在今晚：.*11 點/)).toBeOnTheScreen();
   });
 
   test('notes on 1/2 that many start only at 頭牙', async () => {
-    await renderOn('2027-02-07');
+    await renderAppOnDate('2027-02-07');
 
     expect(screen.getByText('不少人從二月初二頭牙才開始作牙。')).toBeOnTheScreen();
   });
 
   test('opens a minor event from its secondary line', async () => {
-    await renderOn('2027-02-11');
+    await renderAppOnDate('2027-02-11');
 
     await press('今天是清水祖師聖誕');
 
@@ -87,19 +87,19 @@ describe('the top block', () => {
 
 describe('宜 and 忌', () => {
   test('忌祭祀 is glossed 例行照拜 on a worship day', async () => {
-    await renderOn('2027-01-23');
+    await renderAppOnDate('2027-01-23');
 
     expect(screen.getByRole('button', { name: '忌，祭祀，例行照拜' })).toBeOnTheScreen();
   });
 
   test('an empty list reads 無', async () => {
-    await renderOn('2027-02-05');
+    await renderAppOnDate('2027-02-05');
 
     expect(screen.getByText('無')).toBeOnTheScreen();
   });
 
   test('a long list expands to every term', async () => {
-    await renderOn('2027-01-23');
+    await renderAppOnDate('2027-01-23');
 
     await press('看全部宜，還有 9 項');
 
@@ -109,25 +109,25 @@ describe('宜 and 忌', () => {
 
 describe('the almanac', () => {
   test('shows the solar term’s time on its first day', async () => {
-    await renderOn('2026-02-04');
+    await renderAppOnDate('2026-02-04');
 
     expect(screen.getByText('立春 凌晨4:02交節')).toBeOnTheScreen();
   });
 
   test('shows the clash with its ages', async () => {
-    await renderOn('2006-01-30');
+    await renderAppOnDate('2006-01-30');
 
     expect(screen.getByRole('button', { name: '沖牛，34、94歲' })).toBeOnTheScreen();
   });
 
   test('marks the current hour', async () => {
-    await renderOn('2027-01-23', '10:59');
+    await renderAppOnDate('2027-01-23', '10:59');
 
     expect(screen.getByRole('button', { name: '巳時，上午9–11點，吉，現在' })).toBeOnTheScreen();
   });
 
   test('marks no hour from 23:00', async () => {
-    await renderOn('2027-01-23', '23:00');
+    await renderAppOnDate('2027-01-23', '23:00');
 
     expect(screen.queryByText('現在')).toBeNull();
   });
@@ -139,7 +139,7 @@ describe('changing the day', () => {
     [120, '十二月十五'],
     [-30, '十二月十六'],
   ])('a swipe of %i shows %s', async (translationX, expectedDate) => {
-    await renderOn('2027-01-23');
+    await renderAppOnDate('2027-01-23');
 
     await swipe('day-swipe', translationX);
 
@@ -150,7 +150,7 @@ describe('changing the day', () => {
     ['回到今天', 'button'],
     ['今日', 'tab'],
   ])('%s returns to today', async (name, role) => {
-    await renderOn('2027-01-23');
+    await renderAppOnDate('2027-01-23');
     await press('前一天');
 
     await press(name, role);
@@ -162,13 +162,13 @@ describe('changing the day', () => {
     ['1900-01-01', '前一天'],
     ['2100-12-31', '後一天'],
   ])('on %s the arrow %s is disabled', async (date, name) => {
-    await renderOn(date);
+    await renderAppOnDate(date);
 
     expect(screen.getByRole('button', { name })).toBeDisabled();
   });
 
   test('a swipe stops at the end of the range', async () => {
-    await renderOn('2100-12-31');
+    await renderAppOnDate('2100-12-31');
 
     await swipe('day-swipe', -120);
 
@@ -178,7 +178,7 @@ describe('changing the day', () => {
 
 describe('the clock', () => {
   test('the day rolls over at Taiwan’s midnight', async () => {
-    const { clock } = await renderOn('2027-02-05', '23:59');
+    const { clock } = await renderAppOnDate('2027-02-05', '23:59');
 
     await act(() => clock.advanceTo('2027-02-06T00:00+08:00'));
 
@@ -186,7 +186,7 @@ describe('the clock', () => {
   });
 
   test('resuming after midnight shows the new day, even when another was open', async () => {
-    const { clock, lifecycle } = await renderOn('2027-02-05', '21:00');
+    const { clock, lifecycle } = await renderAppOnDate('2027-02-05', '21:00');
     await press('前一天');
 
     clock.setTime('2027-02-06T07:00+08:00');
@@ -202,13 +202,13 @@ describe('the clock', () => {
   });
 
   test.each(['1899-12-31', '2101-01-01'])('a clock on %s gets a message', async (date) => {
-    await renderOn(date);
+    await renderAppOnDate(date);
 
     expect(screen.getByText('手機的日期好像不對')).toBeOnTheScreen();
   });
 
   test.each(['1899-12-31', '2101-01-01'])('every tab opens with a clock on %s', async (date) => {
-    const { crashReporter } = await renderOn(date);
+    const { crashReporter } = await renderAppOnDate(date);
 
     for (const tab of screen.getAllByRole('tab')) {
       const name = tab.props.accessibilityLabel;
@@ -221,7 +221,7 @@ describe('the clock', () => {
 
 describe('reading aloud', () => {
   test('reads the dates, the worship and the almanac, without 忌祭祀', async () => {
-    const { speech } = await renderOn('2027-01-23');
+    const { speech } = await renderAppOnDate('2027-01-23');
 
     await press('唸給我聽');
 
@@ -238,7 +238,7 @@ describe('reading aloud', () => {
     ['後一天', 'button'],
     ['月曆', 'tab'],
   ])('stops on %s', async (name, role) => {
-    const { speech } = await renderOn('2027-01-23');
+    const { speech } = await renderAppOnDate('2027-01-23');
     await press('唸給我聽');
 
     await press(name, role);
@@ -247,7 +247,7 @@ describe('reading aloud', () => {
   });
 
   test('can start again once it has finished', async () => {
-    const { speech } = await renderOn('2027-01-23');
+    const { speech } = await renderAppOnDate('2027-01-23');
     await press('唸給我聽');
 
     await act(async () => speech.finishSpeaking());
@@ -256,7 +256,7 @@ describe('reading aloud', () => {
   });
 
   test('says so when the phone has no voice', async () => {
-    const { speech } = await renderOn('2027-01-23');
+    const { speech } = await renderAppOnDate('2027-01-23');
     speech.hasVoice = false;
 
     await press('唸給我聽');

@@ -140,7 +140,7 @@ test('a failed read is reported', async () => {
   expect(await readBackup(createUnreadableFile(100))).toEqual({ problem: { cause: 'unreadable' } });
 });
 
-test('a backup at every limit imports whole', async () => {
+test('a backup at every limit imports every record', async () => {
   const userData = createLargestUserData();
 
   const { backup } = await readBackup(createPickedFile(encodeBackup({ ...BACKUP, userData })));

@@ -10,7 +10,7 @@ import {
 
 const DEFAULT_SETTINGS = createUserData().settings;
 
-function merge(localStores, importedStores) {
+function mergeStores(localStores, importedStores) {
   return mergeUserData(createUserData(localStores), createUserData(importedStores));
 }
 
@@ -24,14 +24,14 @@ describe('family dates', () => {
     reminderRules: { rule: { ...GRANDMOTHER_RULE, id: 'rule', targetId: 'other', daysAhead: 7 } },
   };
 
-  test('the local record wins over one with its id', () => {
+  test('the local record takes precedence over one with its id', () => {
     const familyDates = { grandmother: { ...GRANDMOTHER_BIRTHDAY, name: '外婆' } };
 
-    expect(merge(local, { familyDates }).familyDates).toEqual({});
+    expect(mergeStores(local, { familyDates }).familyDates).toEqual({});
   });
 
   test('a match by content adds neither the date nor a second rule', () => {
-    const { familyDates, reminderRules } = merge(local, sameDateUnderOtherId);
+    const { familyDates, reminderRules } = mergeStores(local, sameDateUnderOtherId);
 
     expect([familyDates, reminderRules]).toEqual([{}, {}]);
   });
@@ -45,11 +45,11 @@ describe('family dates', () => {
   ])('a date that differs by %j is added', (difference) => {
     const familyDates = { other: { ...GRANDMOTHER_BIRTHDAY, id: 'other', ...difference } };
 
-    expect(merge(local, { familyDates }).familyDates).toEqual(familyDates);
+    expect(mergeStores(local, { familyDates }).familyDates).toEqual(familyDates);
   });
 
   test('a matched date without a local rule takes the imported rule, remapped', () => {
-    const changes = merge({ familyDates: local.familyDates }, sameDateUnderOtherId);
+    const changes = mergeStores({ familyDates: local.familyDates }, sameDateUnderOtherId);
 
     expect(changes.reminderRules).toEqual({
       rule: { ...GRANDMOTHER_RULE, id: 'rule', targetId: 'grandmother', daysAhead: 7 },
@@ -57,13 +57,13 @@ describe('family dates', () => {
   });
 
   test('a date without any rule gets the default rule', () => {
-    expect(Object.values(merge({}, { familyDates: local.familyDates }).reminderRules)).toEqual([
-      { ...GRANDMOTHER_RULE, id: 'rule-grandmother', daysAhead: 1, time: '08:00' },
-    ]);
+    expect(
+      Object.values(mergeStores({}, { familyDates: local.familyDates }).reminderRules),
+    ).toEqual([{ ...GRANDMOTHER_RULE, id: 'rule-grandmother', daysAhead: 1, time: '08:00' }]);
   });
 
-  test('a rule whose date is in neither phone nor file is dropped', () => {
-    expect(merge({}, { reminderRules: local.reminderRules }).reminderRules).toEqual({});
+  test('a rule whose date is neither local nor imported is dropped', () => {
+    expect(mergeStores({}, { reminderRules: local.reminderRules }).reminderRules).toEqual({});
   });
 });
 
@@ -73,7 +73,7 @@ describe('event rules', () => {
   test('a match by content leaves the local rule switched off', () => {
     const reminderRules = { other: { ...FIRST_15_RULE, id: 'other' } };
 
-    expect(merge(local, { reminderRules }).reminderRules).toEqual({});
+    expect(mergeStores(local, { reminderRules }).reminderRules).toEqual({});
   });
 
   test.each([{ type: 'feastDay' }, { targetId: 'shiwu' }, { daysAhead: 2 }, { time: '18:00' }])(
@@ -81,7 +81,7 @@ describe('event rules', () => {
     (difference) => {
       const reminderRules = { other: { ...FIRST_15_RULE, id: 'other', ...difference } };
 
-      expect(merge(local, { reminderRules }).reminderRules).toEqual(reminderRules);
+      expect(mergeStores(local, { reminderRules }).reminderRules).toEqual(reminderRules);
     },
   );
 });
@@ -95,7 +95,7 @@ describe('offerings', () => {
   test('the tick of an item that matches by name moves to the local item', () => {
     const customOfferings = { local: { ...PEANUTS, id: 'local', name: '花生 糖' } };
 
-    const changes = merge({ customOfferings }, imported);
+    const changes = mergeStores({ customOfferings }, imported);
 
     expect(changes.customOfferings).toEqual({});
     expect(changes.offeringChecks).toEqual({
@@ -106,7 +106,9 @@ describe('offerings', () => {
   test('the same name in another guide is another item', () => {
     const customOfferings = { local: { ...PEANUTS, id: 'local', guideId: 'mazu' } };
 
-    expect(merge({ customOfferings }, imported).customOfferings).toEqual({ peanuts: PEANUTS });
+    expect(mergeStores({ customOfferings }, imported).customOfferings).toEqual({
+      peanuts: PEANUTS,
+    });
   });
 
   test.each([
@@ -117,12 +119,12 @@ describe('offerings', () => {
   ])('only a tick newer than the local one of %s replaces it', (updatedAt, expectedChecks) => {
     const offeringChecks = { 'dijizhu/peanuts': { ...PEANUTS_CHECK, checked: false, updatedAt } };
 
-    expect(merge({ offeringChecks }, imported).offeringChecks).toEqual(expectedChecks);
+    expect(mergeStores({ offeringChecks }, imported).offeringChecks).toEqual(expectedChecks);
   });
 });
 
 test('an imported note never replaces a local one', () => {
-  const changes = merge(
+  const changes = mergeStores(
     { guideNotes: { dijizhu: '在後門拜' } },
     { guideNotes: { dijizhu: '在廚房拜', mazu: '帶紅龜粿' } },
   );
@@ -131,7 +133,7 @@ test('an imported note never replaces a local one', () => {
 });
 
 test('a setting is imported only where the local one is its default', () => {
-  const changes = merge(
+  const changes = mergeStores(
     { settings: { ...DEFAULT_SETTINGS, textSize: 'L', theme: 'dark' } },
     { settings: { ...DEFAULT_SETTINGS, textSize: 'S', region: 'south' } },
   );

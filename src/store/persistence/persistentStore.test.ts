@@ -8,7 +8,7 @@ const FORMAT = {
   defaultRecords: {},
 };
 
-function encode(records, version = 1) {
+function encodeEnvelope(records, version = 1) {
   return JSON.stringify({ version, records });
 }
 
@@ -38,19 +38,19 @@ test('saves records with their version', async () => {
 });
 
 test('an undefined value deletes the record', async () => {
-  const { storage, getState } = await loadStore(encode({ first: 1, second: 2 }));
+  const { storage, getState } = await loadStore(encodeEnvelope({ first: 1, second: 2 }));
 
   await getState().updateRecords({ first: undefined });
 
-  expect(storage.items.counts).toBe(encode({ second: 2 }));
+  expect(storage.items.counts).toBe(encodeEnvelope({ second: 2 }));
 });
 
 test('a change made before the first read keeps the stored records', async () => {
-  const { storage, getState } = createStore(encode({ first: 1 }));
+  const { storage, getState } = createStore(encodeEnvelope({ first: 1 }));
 
   await getState().updateRecords({ second: 2 });
 
-  expect(storage.items.counts).toBe(encode({ first: 1, second: 2 }));
+  expect(storage.items.counts).toBe(encodeEnvelope({ first: 1, second: 2 }));
 });
 
 test('a change made during a save is saved too', async () => {
@@ -65,37 +65,39 @@ test('a change made during a save is saved too', async () => {
   await getState().updateRecords({ first: 1 });
   await secondSave;
 
-  expect(storage.items.counts).toBe(encode({ first: 1, second: 2 }));
+  expect(storage.items.counts).toBe(encodeEnvelope({ first: 1, second: 2 }));
 });
 
 describe('a failed read', () => {
-  async function changeAfterFailedRead() {
-    const store = createStore(encode({ first: 1 }));
+  async function updateStoreAfterFailedRead() {
+    const store = createStore(encodeEnvelope({ first: 1 }));
     store.storage.failsReads = true;
     await store.getState().updateRecords({ second: 2 });
     return store;
   }
 
   test('is reported', async () => {
-    expect((await changeAfterFailedRead()).getState().problem).toBe('read-failed');
+    expect((await updateStoreAfterFailedRead()).getState().problem).toBe('read-failed');
   });
 
   test('blocks writes', async () => {
-    expect((await changeAfterFailedRead()).storage.items.counts).toBe(encode({ first: 1 }));
+    expect((await updateStoreAfterFailedRead()).storage.items.counts).toBe(
+      encodeEnvelope({ first: 1 }),
+    );
   });
 
   test('merges the unsaved change on retry', async () => {
-    const { storage, getState } = await changeAfterFailedRead();
+    const { storage, getState } = await updateStoreAfterFailedRead();
     storage.failsReads = false;
 
     await getState().synchronize();
 
-    expect(storage.items.counts).toBe(encode({ first: 1, second: 2 }));
+    expect(storage.items.counts).toBe(encodeEnvelope({ first: 1, second: 2 }));
   });
 });
 
 describe('a failed save', () => {
-  async function changeWithFailedSave() {
+  async function updateStoreWithFailedSave() {
     const store = await loadStore();
     store.storage.failsWrites = true;
     await store.getState().updateRecords({ first: 1 });
@@ -103,19 +105,19 @@ describe('a failed save', () => {
   }
 
   test('is reported and keeps the change in memory', async () => {
-    expect((await changeWithFailedSave()).getState()).toMatchObject({
+    expect((await updateStoreWithFailedSave()).getState()).toMatchObject({
       problem: 'save-failed',
       records: { first: 1 },
     });
   });
 
   test('succeeds on retry', async () => {
-    const { storage, getState } = await changeWithFailedSave();
+    const { storage, getState } = await updateStoreWithFailedSave();
     storage.failsWrites = false;
 
     await getState().synchronize();
 
-    expect(storage.items.counts).toBe(encode({ first: 1 }));
+    expect(storage.items.counts).toBe(encodeEnvelope({ first: 1 }));
   });
 });
 
@@ -127,14 +129,14 @@ describe('damaged data', () => {
     '[]',
     '{"version":0,"records":{}}',
     '{"version":1,"records":[1]}',
-  ])('the text %j is copied aside', async (text) => {
+  ])('the text %j is copied to a separate key', async (text) => {
     const { storage } = await loadStore(text);
 
     expect(storage.items['counts.unreadable.1']).toBe(text);
   });
 
   test('one invalid record leaves the valid ones', async () => {
-    const { getState } = await loadStore(encode({ first: 1, second: 'two' }));
+    const { getState } = await loadStore(encodeEnvelope({ first: 1, second: 'two' }));
 
     expect(getState().records).toEqual({ first: 1 });
   });
@@ -148,11 +150,11 @@ describe('damaged data', () => {
   });
 
   test('is replaced by the valid records once acknowledged', async () => {
-    const { storage, getState } = await loadStore(encode({ first: 1, second: 'two' }));
+    const { storage, getState } = await loadStore(encodeEnvelope({ first: 1, second: 'two' }));
 
     await getState().acknowledgeDamage();
 
-    expect(storage.items.counts).toBe(encode({ first: 1 }));
+    expect(storage.items.counts).toBe(encodeEnvelope({ first: 1 }));
   });
 
   test('is copied once across launches', async () => {
@@ -198,29 +200,29 @@ describe('versions', () => {
     [2, 10],
     [3, 1],
   ])('version %i runs only the later migrations', async (version, expectedValue) => {
-    const { getState } = await loadStore(encode({ first: 1 }, version), VERSION_3_FORMAT);
+    const { getState } = await loadStore(encodeEnvelope({ first: 1 }, version), VERSION_3_FORMAT);
 
     expect(getState().records).toEqual({ first: expectedValue });
   });
 
-  test('data whose migration throws is copied aside', async () => {
+  test('data whose migration throws is copied to a separate key', async () => {
     const throwError = () => {
       throw new Error('Migration failed');
     };
 
-    const { storage } = await loadStore(encode({ first: 1 }), {
+    const { storage } = await loadStore(encodeEnvelope({ first: 1 }), {
       ...FORMAT,
       migrations: [throwError],
     });
 
-    expect(storage.items['counts.unreadable.1']).toBe(encode({ first: 1 }));
+    expect(storage.items['counts.unreadable.1']).toBe(encodeEnvelope({ first: 1 }));
   });
 
   test('data from a newer version is never overwritten', async () => {
-    const { storage, getState } = await loadStore(encode({ first: 1 }, 2));
+    const { storage, getState } = await loadStore(encodeEnvelope({ first: 1 }, 2));
 
     await getState().updateRecords({ second: 2 });
 
-    expect(storage.items).toEqual({ counts: encode({ first: 1 }, 2) });
+    expect(storage.items).toEqual({ counts: encodeEnvelope({ first: 1 }, 2) });
   });
 });
