@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createFamilyDate } from '../../test/support/familyRecords';
 import { createFamilyRule, createRule } from '../../test/support/reminderRecords';
 import { createReminderDevice, waitForSync } from '../../test/support/reminders';
-import { launchApp, press } from '../../test/support/renderApp';
+import { launchApp, pressControl } from '../../test/support/renderApp';
 
 const BIRTHDAY = createFamilyDate();
 
@@ -34,7 +34,7 @@ describe('from a cold start', () => {
   test('going back from the event leads to Today', async () => {
     await launchAppByTap({ rules: [createRule()] });
 
-    await press('返回');
+    await pressControl('返回');
 
     expect(screen.getByRole('tab', { name: '今日' })).toBeSelected();
   });

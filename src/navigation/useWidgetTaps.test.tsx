@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { press, renderApp } from '../../test/support/renderApp';
+import { pressControl, renderApp } from '../../test/support/renderApp';
 
 test('a tap returns from another date to the current day', async () => {
   const { widgets } = await renderApp();
-  await press('後一天');
+  await pressControl('後一天');
 
   await act(() => widgets.tapWidget());
 
@@ -13,9 +13,9 @@ test('a tap returns from another date to the current day', async () => {
 
 test('a tap returns from a pushed screen of another tab to the current day', async () => {
   const { widgets } = await renderApp();
-  await press('後一天');
-  await press('設定', 'tab');
-  await press('桌面小工具');
+  await pressControl('後一天');
+  await pressControl('設定', 'tab');
+  await pressControl('桌面小工具');
 
   await act(() => widgets.tapWidget());
 

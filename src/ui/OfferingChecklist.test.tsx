@@ -7,7 +7,7 @@ import {
 } from '../../test/support/offeringRecords';
 import { listItemNames, toggleItem } from '../../test/support/offerings';
 import { openGuide } from '../../test/support/openGuide';
-import { createStoredItems, press, renderApp } from '../../test/support/renderApp';
+import { createStoredItems, pressControl, renderApp } from '../../test/support/renderApp';
 
 async function openChecklist(guideId, records = {}) {
   await renderApp({ storedItems: createStoredItems(records) });
@@ -46,7 +46,7 @@ test('changing the region changes the papers and keeps the tick', async () => {
   await openChecklist('tudigong');
   await toggleItem('土地公的金紙');
 
-  await press('南部', 'radio');
+  await pressControl('南部', 'radio');
 
   expect(
     screen.getByRole('checkbox', { name: '土地公的金紙，各 1 份，壽金、九金、福金' }),
@@ -55,9 +55,9 @@ test('changing the region changes the papers and keeps the tick', async () => {
 
 test('Reset can be undone', async () => {
   await openChecklist('dijizhu', { offeringChecks: createTicks('dijizhu', ['fruit']) });
-  await press('清除勾選');
+  await pressControl('清除勾選');
 
-  await press('復原勾選');
+  await pressControl('復原勾選');
 
   expect(listItemNames({ checked: true })).toEqual(['水果']);
 });

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, renderApp } from '../support/renderApp';
+import { pressControl, renderApp } from '../support/renderApp';
 
 test('tapping the breaking-ground chip opens its explanation', async () => {
   await renderApp({ now: '2027-02-08T10:00+08:00', languageCode: 'en' });
 
-  await press(/^Avoid, Breaking ground/);
+  await pressControl(/^Avoid, Breaking ground/);
 
   expect(screen.getByRole('heading', { name: 'Breaking ground' })).toBeOnTheScreen();
   expect(screen.getByText(/first spade/)).toBeOnTheScreen();
@@ -14,7 +14,7 @@ test('tapping the breaking-ground chip opens its explanation', async () => {
 test('tapping 動土 opens its explanation in Chinese', async () => {
   await renderApp({ now: '2027-02-08T10:00+08:00' });
 
-  await press(/^忌，動土/);
+  await pressControl(/^忌，動土/);
 
   expect(screen.getByText(/挖下第一鏟土/)).toBeOnTheScreen();
 });

@@ -2,14 +2,14 @@ import { screen, within } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
 import { listItemNames, openHouseSpiritGuide, toggleItem } from '../support/offerings';
-import { createStoredItems, press, renderApp } from '../support/renderApp';
+import { createStoredItems, pressControl, renderApp } from '../support/renderApp';
 
 async function tickTwoItemsAndOpenShoppingMode(options = {}) {
   await renderApp({ languageCode: 'en', ...options });
   await openHouseSpiritGuide();
   await toggleItem('Fruit');
   await toggleItem('Rice wine');
-  await press(/^Shopping mode/);
+  await pressControl(/^Shopping mode/);
 }
 
 test('the 2 of 5 offerings ticked in the guide are ticked in shopping mode', async () => {

@@ -1,5 +1,5 @@
 import { listItemNames, openHouseSpiritGuide, toggleItem } from '../support/offerings';
-import { press, renderApp, restartApp } from '../support/renderApp';
+import { pressControl, renderApp, restartApp } from '../support/renderApp';
 
 async function reopenGuide(services) {
   await restartApp(services);
@@ -23,16 +23,16 @@ test('ticks survive a force-quit', async () => {
 
 test('Reset unticks every item', async () => {
   await tickTwoItemsAndRestart();
-  await press(/^Shopping mode/);
+  await pressControl(/^Shopping mode/);
 
-  await press('Reset ticks');
+  await pressControl('Reset ticks');
 
   expect(listItemNames({ checked: false })).toHaveLength(5);
 });
 
 test('a reset survives a force-quit', async () => {
   const services = await tickTwoItemsAndRestart();
-  await press('Reset ticks');
+  await pressControl('Reset ticks');
 
   await reopenGuide(services);
 

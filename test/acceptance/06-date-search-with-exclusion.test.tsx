@@ -2,25 +2,25 @@ import { screen } from '@testing-library/react-native';
 
 import { getAlmanacDay } from '../../src/domain/almanac/almanacDay';
 import { listResultLabels } from '../support/dateSearch';
-import { press, renderApp } from '../support/renderApp';
+import { pressControl, renderApp } from '../support/renderApp';
 
 async function searchMovingInWithoutRat() {
   const services = await renderApp({ now: '2027-03-01T10:00+08:00', languageCode: 'en' });
-  await press('Date Search', 'tab');
-  await press(/^Moving in/, 'radio');
-  await press(/^Dates/);
-  await press('3 months', 'radio');
-  await press('Done');
-  await press(/^Avoid clashes/);
-  await press('Rat', 'checkbox');
-  await press('Done');
-  await press('Search');
+  await pressControl('Date Search', 'tab');
+  await pressControl(/^Moving in/, 'radio');
+  await pressControl(/^Dates/);
+  await pressControl('3 months', 'radio');
+  await pressControl('Done');
+  await pressControl(/^Avoid clashes/);
+  await pressControl('Rat', 'checkbox');
+  await pressControl('Done');
+  await pressControl('Search');
   return services;
 }
 
 /** Reads the dates from the shared text, because the virtualised list renders only ten rows. */
 async function listResultDays({ sharing }) {
-  await press('Share');
+  await pressControl('Share');
   const dateTexts = sharing.sharedTexts[0].match(/(?<=^\w{3}, )\w+ \d+, 2027/gm);
   return dateTexts.map((text) => getAlmanacDay(new Date(`${text} UTC`).toISOString().slice(0, 10)));
 }

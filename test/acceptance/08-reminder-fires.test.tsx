@@ -1,10 +1,10 @@
-import { openReminders, pressAndSync } from '../support/reminders';
-import { press } from '../support/renderApp';
+import { openReminders, pressControlAndSync } from '../support/reminders';
+import { pressControl } from '../support/renderApp';
 
 async function addFirst15Reminder() {
   const services = await openReminders({ now: '2027-01-10T10:00+08:00' });
-  await press('新增提醒');
-  await pressAndSync('儲存');
+  await pressControl('新增提醒');
+  await pressControlAndSync('儲存');
   return services;
 }
 

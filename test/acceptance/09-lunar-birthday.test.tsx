@@ -1,15 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { press, renderApp, restartApp, typeText } from '../support/renderApp';
+import { pressControl, renderApp, restartApp, typeText } from '../support/renderApp';
 
 async function addBirthday() {
   const services = await renderApp({ now: '2027-03-01T10:00+08:00', languageCode: 'en' });
-  await press(/^Family dates/);
-  await press('Add a date');
+  await pressControl(/^Family dates/);
+  await pressControl('Add a date');
   await typeText('Name', 'Grandma');
   await typeText('Month', '8');
   await typeText('Day', '15');
-  await press('Save');
+  await pressControl('Save');
   return services;
 }
 
@@ -32,7 +32,7 @@ test('a launch in the next year shows the new conversion', async () => {
   services.clock.setTime('2028-03-01T10:00+08:00');
 
   await restartApp(services);
-  await press(/^Family dates/);
+  await pressControl(/^Family dates/);
 
   expect(screen.getByRole('button', { name: /^Grandma, .*Tue, Oct 3/ })).toBeOnTheScreen();
 });

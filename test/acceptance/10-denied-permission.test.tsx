@@ -4,17 +4,17 @@ import { createRule } from '../support/reminderRecords';
 import {
   getSwitch,
   openReminders,
-  pressAndSync,
+  pressControlAndSync,
   enterForegroundAndSync,
 } from '../support/reminders';
-import { press } from '../support/renderApp';
+import { pressControl } from '../support/renderApp';
 
 async function enableRuleWhileDenied() {
   const services = await openReminders({
     rules: [createRule({ enabled: false })],
     notifications: { permission: 'denied' },
   });
-  await pressAndSync('初一、十五', 'switch');
+  await pressControlAndSync('初一、十五', 'switch');
   return services;
 }
 
@@ -27,7 +27,7 @@ test('a rule can be enabled while notifications are denied', async () => {
 test('a banner explains it and links to the system settings', async () => {
   const { notifications } = await enableRuleWhileDenied();
 
-  await press('去設定打開');
+  await pressControl('去設定打開');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/手機沒有開通知/);
   expect(notifications.openedSettings).toEqual(['app']);

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { commonStrings } from '../../src/i18n/strings/common';
 import { settingsStrings } from '../../src/i18n/strings/settings';
-import { press, renderApp } from '../support/renderApp';
+import { pressControl, renderApp } from '../support/renderApp';
 
 const TAB_NAMES = ['Today', 'Calendar', 'Guides', 'DateSearch', 'Settings'];
 
@@ -36,10 +36,10 @@ describe.each([
 
   test.each(TAB_NAMES)('no text of the %s tab can be clipped', async (tabName) => {
     const { crashReporter } = await renderApp({ languageCode });
-    await press(tabs.Settings, 'tab');
-    await press(settingsStrings[language].textSizes.L, 'radio');
+    await pressControl(tabs.Settings, 'tab');
+    await pressControl(settingsStrings[language].textSizes.L, 'radio');
 
-    await press(tabs[tabName], 'tab');
+    await pressControl(tabs[tabName], 'tab');
 
     expect(screen.getByRole('tab', { name: tabs[tabName] })).toBeSelected();
     expect(crashReporter.reports).toEqual([]);

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, typeText } from './renderApp';
+import { pressControl, typeText } from './renderApp';
 import { dateInputStrings } from '../../src/i18n/strings/dateInput';
 import { dateSearchStrings } from '../../src/i18n/strings/dateSearch';
 
@@ -15,14 +15,14 @@ export function listResultLabels() {
 export async function enterSearchRange(startDate, endDate, language = 'zh-TW') {
   const strings = dateSearchStrings[language];
   const fieldLabels = dateInputStrings[language];
-  await press(new RegExp(`^${strings.range.title}`));
+  await pressControl(new RegExp(`^${strings.range.title}`));
   for (const date of [startDate, endDate]) {
     const [year, month, day] = date.split('-');
-    await press(strings.range.typeDate);
+    await pressControl(strings.range.typeDate);
     await typeText(fieldLabels.year, year);
     await typeText(fieldLabels.month, month);
     await typeText(fieldLabels.day, day);
-    await press(strings.range.applyDate);
+    await pressControl(strings.range.applyDate);
   }
-  await press(strings.done);
+  await pressControl(strings.done);
 }

@@ -1,21 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
 import { openGuide } from './openGuide';
-import { press } from './renderApp';
+import { pressControl } from './renderApp';
 
 /** Opens 地基主 from the library, in an app that is running in English. */
 export async function openHouseSpiritGuide() {
-  await press('Guides', 'tab');
-  await press(/^House Spirit/);
+  await pressControl('Guides', 'tab');
+  await pressControl(/^House Spirit/);
 }
 
 export async function openShoppingMode(guideId) {
   await openGuide(guideId);
-  await press(/^採買模式/);
+  await pressControl(/^採買模式/);
 }
 
 export async function toggleItem(name) {
-  await press(new RegExp(`^${name}([,，]|$)`), 'checkbox');
+  await pressControl(new RegExp(`^${name}([,，]|$)`), 'checkbox');
 }
 
 /** Returns the item names of the checkboxes that match `options`, in display order. */

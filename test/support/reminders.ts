@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createStoredItems, launchApp, press } from './renderApp';
+import { createStoredItems, launchApp, pressControl } from './renderApp';
 import { listStoredRecords } from './storedRecords';
 import { indexById } from '../../src/domain/arrays';
 import { createFakeServices } from '../fakes/fakeServices';
@@ -27,18 +27,18 @@ export function waitForSync() {
 export async function openSettings(options) {
   const services = await launchApp(createReminderDevice(options));
   await waitForSync();
-  await press('設定', 'tab');
+  await pressControl('設定', 'tab');
   return services;
 }
 
 export async function openReminders(options) {
   const services = await openSettings(options);
-  await press(/^提醒，初一十五/);
+  await pressControl(/^提醒，初一十五/);
   return services;
 }
 
-export async function pressAndSync(name, role) {
-  await press(name, role);
+export async function pressControlAndSync(name, role) {
+  await pressControl(name, role);
   await waitForSync();
 }
 

@@ -33,7 +33,7 @@ export async function restartApp(services) {
   return launchApp(services);
 }
 
-export async function press(name, role = 'button') {
+export async function pressControl(name, role = 'button') {
   await fireEvent.press(screen.getByRole(role, { name }));
 }
 
@@ -48,7 +48,7 @@ export async function typeText(label, text) {
   await fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
-export async function swipe(testID, translationX) {
+export async function swipeView(testID, translationX) {
   await act(() =>
     fireGestureHandler(getByGestureTestId(testID), [
       { state: State.BEGAN },

@@ -1,5 +1,5 @@
 import { createFamilyDate, createFamilyRecords } from './familyRecords';
-import { createStoredItems, press, renderApp } from './renderApp';
+import { createStoredItems, pressControl, renderApp } from './renderApp';
 
 /** Launches the app on lunar 1/3 of 2027 with a family date for each of `familyDateFields`. */
 export function renderFamilyApp(familyDateFields, options = {}) {
@@ -13,6 +13,6 @@ export function renderFamilyApp(familyDateFields, options = {}) {
 
 export async function openFamilyDates(familyDateFields = [], options = {}) {
   const services = await renderFamilyApp(familyDateFields, options);
-  await press(/^家人的日子/);
+  await pressControl(/^家人的日子/);
   return services;
 }

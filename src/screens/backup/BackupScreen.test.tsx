@@ -9,7 +9,12 @@ import {
   SAMPLE_USER_DATA,
 } from '../../../test/fakes/sampleUserData';
 import { createCustomOfferings } from '../../../test/support/offeringRecords';
-import { createStoredItems, press, renderApp, restartApp } from '../../../test/support/renderApp';
+import {
+  createStoredItems,
+  pressControl,
+  renderApp,
+  restartApp,
+} from '../../../test/support/renderApp';
 import { readStoredRecords } from '../../../test/support/storedRecords';
 import { encodeBackup } from '../../store/backup/backupFile';
 
@@ -20,8 +25,8 @@ function encodeUserData(userData) {
 const SAMPLE_TEXT = encodeUserData(SAMPLE_USER_DATA);
 
 async function navigateToBackup() {
-  await press('設定', 'tab');
-  await press(/^備份與換手機/);
+  await pressControl('設定', 'tab');
+  await pressControl(/^備份與換手機/);
 }
 
 async function openBackup(recordsByKey = {}) {
@@ -32,11 +37,11 @@ async function openBackup(recordsByKey = {}) {
 
 async function pickFile(services, file = createPickedFile(SAMPLE_TEXT)) {
   services.backupFiles.pickedFile = file;
-  await press('還原備份檔');
+  await pressControl('還原備份檔');
 }
 
 async function exportBackup(services) {
-  await press('匯出備份檔');
+  await pressControl('匯出備份檔');
   return services.backupFiles.sharedFiles.at(-1);
 }
 
@@ -51,7 +56,7 @@ test('a backup restored onto a fresh install survives a restart and exports the 
   const newDevice = await openBackup();
 
   await pickFile(newDevice, createPickedFile(text));
-  await press('加到這支手機');
+  await pressControl('加到這支手機');
   await screen.findByText('還原好了');
   await restartApp(newDevice);
   await navigateToBackup();
@@ -86,8 +91,8 @@ describe('exporting', () => {
     const { backupFiles } = await openBackup();
     backupFiles.shareFile = jest.fn(() => new Promise(() => {}));
 
-    await press('匯出備份檔');
-    await press('匯出備份檔');
+    await pressControl('匯出備份檔');
+    await pressControl('匯出備份檔');
 
     expect(backupFiles.shareFile).toHaveBeenCalledTimes(1);
   });
@@ -96,7 +101,7 @@ describe('exporting', () => {
     const services = await openBackup();
     services.backupFiles.failsSharing = true;
 
-    await press('匯出備份檔');
+    await pressControl('匯出備份檔');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/備份檔沒有做成/);
   });
@@ -129,7 +134,7 @@ describe('the preview', () => {
     const services = await openBackup();
     await pickFile(services);
 
-    await press('先不要');
+    await pressControl('先不要');
 
     expect(getUserItems(services)).toEqual({});
     expect(screen.getByRole('button', { name: '還原備份檔' })).toBeOnTheScreen();
@@ -192,7 +197,7 @@ test('after a rejected file, the banner opens the picker again', async () => {
   await pickFile(services, createPickedFile('買水果'));
   services.backupFiles.pickedFile = createPickedFile(SAMPLE_TEXT);
 
-  await press('重新選檔案');
+  await pressControl('重新選檔案');
 
   expect(screen.getByRole('heading', { name: '2027年1月20日的備份' })).toBeOnTheScreen();
 });
@@ -201,7 +206,7 @@ test('restoring enabled rules asks for the notification permission', async () =>
   const services = await openBackup();
   await pickFile(services);
 
-  await press('加到這支手機');
+  await pressControl('加到這支手機');
 
   await screen.findByText('還原好了');
   expect(services.notifications.promptCount).toBe(1);
@@ -212,7 +217,7 @@ describe('when the restored data cannot be saved', () => {
     const services = await openBackup();
     await pickFile(services);
     services.storage.failsWrites = true;
-    await press('加到這支手機');
+    await pressControl('加到這支手機');
     await screen.findByText('還原還沒完成');
     return services;
   }
@@ -227,7 +232,7 @@ describe('when the restored data cannot be saved', () => {
     const services = await restoreBackupWithFailingWrites();
     services.storage.failsWrites = false;
 
-    await press('全部再存一次');
+    await pressControl('全部再存一次');
 
     expect(await screen.findByText('還原好了')).toBeOnTheScreen();
     expect(readStoredRecords(services, 'familyDates')).toEqual({
@@ -254,7 +259,7 @@ describe('while a store is not read', () => {
     expect(screen.queryByRole('button', { name: '匯出備份檔' })).toBeNull();
     services.storage.failsReads = false;
 
-    await press('再試一次');
+    await pressControl('再試一次');
 
     expect(screen.getByRole('button', { name: '匯出備份檔' })).toBeOnTheScreen();
   });

@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, renderApp, swipe, typeText } from '../../../test/support/renderApp';
+import { pressControl, renderApp, swipeView, typeText } from '../../../test/support/renderApp';
 
 async function openCalendar(date = '2027-02-08') {
   await renderApp({ now: `${date}T10:00+08:00` });
-  await press('月曆', 'tab');
+  await pressControl('月曆', 'tab');
 }
 
 async function openYearList() {
   await openCalendar();
-  await press('全年', 'radio');
+  await pressControl('全年', 'radio');
 }
 
 describe('the month view', () => {
@@ -32,7 +32,7 @@ describe('the month view', () => {
   test('a day opens Today for that date', async () => {
     await openCalendar();
 
-    await press(/^2月14日，/);
+    await pressControl(/^2月14日，/);
 
     expect(screen.getByText('2月14日拜什麼')).toBeOnTheScreen();
   });
@@ -40,7 +40,7 @@ describe('the month view', () => {
   test('an event opens Event Detail', async () => {
     await openCalendar();
 
-    await press(/^2月14日 星期日，天公生/);
+    await pressControl(/^2月14日 星期日，天公生/);
 
     expect(screen.getByText(/天公就是玉皇大帝/)).toBeOnTheScreen();
   });
@@ -48,7 +48,7 @@ describe('the month view', () => {
   test('the arrow moves from the 31st to the next month', async () => {
     await openCalendar('2027-01-31');
 
-    await press('下個月');
+    await pressControl('下個月');
 
     expect(screen.getByText('2027年2月')).toBeOnTheScreen();
   });
@@ -56,7 +56,7 @@ describe('the month view', () => {
   test('a swipe changes the month', async () => {
     await openCalendar();
 
-    await swipe('month-swipe', 120);
+    await swipeView('month-swipe', 120);
 
     expect(screen.getByText('2027年1月')).toBeOnTheScreen();
   });
@@ -81,7 +81,7 @@ describe('the year list', () => {
   test('全部 adds minor events', async () => {
     await openYearList();
 
-    await press('全部', 'radio');
+    await pressControl('全部', 'radio');
 
     expect(screen.getByText('清水祖師聖誕')).toBeOnTheScreen();
   });
@@ -110,7 +110,7 @@ describe('the year list', () => {
     await openYearList();
     await typeText('搜尋節日或神明', '耶誕');
 
-    await press('清除搜尋');
+    await pressControl('清除搜尋');
 
     expect(screen.getByText('天公生')).toBeOnTheScreen();
   });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, typeText } from '../../../test/support/renderApp';
+import { pressControl, typeText } from '../../../test/support/renderApp';
 import { renderFamilyApp } from '../../../test/support/renderFamilyApp';
 
 const FAMILY_DATES = [
@@ -10,8 +10,8 @@ const FAMILY_DATES = [
 
 async function openCalendar(view, familyDates = FAMILY_DATES) {
   await renderFamilyApp(familyDates);
-  await press('月曆', 'tab');
-  await press(view, 'radio');
+  await pressControl('月曆', 'tab');
+  await pressControl(view, 'radio');
 }
 
 describe('the month view', () => {
@@ -24,7 +24,7 @@ describe('the month view', () => {
   test('a family date in the list opens its editor', async () => {
     await openCalendar('月');
 
-    await press('2月25日 星期四，阿嬤，生日・正月二十');
+    await pressControl('2月25日 星期四，阿嬤，生日・正月二十');
 
     expect(screen.getByLabelText('稱呼')).toHaveDisplayValue('阿嬤');
   });
@@ -40,7 +40,7 @@ describe('the year list', () => {
   test('the family filter leaves only family dates', async () => {
     await openCalendar('全年');
 
-    await press('家人', 'radio');
+    await pressControl('家人', 'radio');
 
     expect(screen.getAllByRole('button', { name: /^\d+月\d+日 星期/ })).toHaveLength(2);
   });
@@ -48,7 +48,7 @@ describe('the year list', () => {
   test('the family filter offers to add the first date', async () => {
     await openCalendar('全年', []);
 
-    await press('家人', 'radio');
+    await pressControl('家人', 'radio');
 
     expect(screen.getByRole('button', { name: '新增日子' })).toBeOnTheScreen();
   });

@@ -3,7 +3,12 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { enterSearchRange, listResultLabels } from '../../../test/support/dateSearch';
 import { createFamilyDate } from '../../../test/support/familyRecords';
-import { createStoredItems, press, renderApp, typeText } from '../../../test/support/renderApp';
+import {
+  createStoredItems,
+  pressControl,
+  renderApp,
+  typeText,
+} from '../../../test/support/renderApp';
 import { indexById } from '../../domain/arrays';
 
 const FAMILY_ITEMS = createStoredItems({
@@ -18,14 +23,14 @@ const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
 
 async function openSearch(options = {}) {
   const services = await renderApp({ now: '2027-03-01T10:00+08:00', ...options });
-  await press('擇日', 'tab');
+  await pressControl('擇日', 'tab');
   return services;
 }
 
 async function searchMoveIn(startDate, endDate) {
-  await press(/^入宅/, 'radio');
+  await pressControl(/^入宅/, 'radio');
   await enterSearchRange(startDate, endDate);
-  await press('找好日子');
+  await pressControl('找好日子');
 }
 
 function listResultDates() {
@@ -33,9 +38,9 @@ function listResultDates() {
 }
 
 async function selectActivityFromFullList(query, name) {
-  await press(/^更多/);
+  await pressControl(/^更多/);
   await typeText('搜尋要做的事', query);
-  await press(name);
+  await pressControl(name);
 }
 
 describe('the activity', () => {
@@ -55,7 +60,7 @@ describe('the activity', () => {
 
   test('is found by its explanation when no name matches', async () => {
     await openSearch();
-    await press(/^更多/);
+    await pressControl(/^更多/);
 
     await typeText('搜尋要做的事', '婚禮');
 
@@ -64,7 +69,7 @@ describe('the activity', () => {
 
   test('is not offered when it is never favourable', async () => {
     await openSearch();
-    await press(/^更多/);
+    await pressControl(/^更多/);
 
     await typeText('搜尋要做的事', '詞訟');
 
@@ -81,40 +86,40 @@ describe('the range', () => {
 
   test('shows years when a preset reaches the next year', async () => {
     await openSearch();
-    await press(/^期間/);
+    await pressControl(/^期間/);
 
-    await press('一年', 'radio');
-    await press('選好了');
+    await pressControl('一年', 'radio');
+    await pressControl('選好了');
 
     expect(screen.getByText('2027年3月1日 – 2028年2月29日')).toBeOnTheScreen();
   });
 
   test('takes the start and then the end from a calendar with lunar dates', async () => {
     await openSearch();
-    await press(/^期間/);
+    await pressControl(/^期間/);
 
-    await press('3月8日，星期一，農曆二月初一');
-    await press('下個月');
-    await press('4月7日，星期三，農曆三月初一');
-    await press('選好了');
+    await pressControl('3月8日，星期一，農曆二月初一');
+    await pressControl('下個月');
+    await pressControl('4月7日，星期三，農曆三月初一');
+    await pressControl('選好了');
 
     expect(screen.getByText('3月8日 – 4月7日')).toBeOnTheScreen();
   });
 
   test('keeps a change when the user leaves by the back button', async () => {
     await openSearch();
-    await press(/^期間/);
-    await press('一個月', 'radio');
+    await pressControl(/^期間/);
+    await pressControl('一個月', 'radio');
 
-    await press('返回');
+    await pressControl('返回');
 
     expect(screen.getByText('3月1日 – 3月31日')).toBeOnTheScreen();
   });
 
   test('rejects a typed date that does not exist', async () => {
     await openSearch();
-    await press(/^期間/);
-    await press('直接輸入日期');
+    await pressControl(/^期間/);
+    await pressControl('直接輸入日期');
 
     await typeText('日', '32');
 
@@ -140,17 +145,17 @@ describe('the excluded animals', () => {
   test('come with a suggestion for a wedding', async () => {
     await openSearch();
 
-    await press(/^不要沖到/);
+    await pressControl(/^不要沖到/);
 
     expect(screen.getByText('建議避開新人和雙方父母的生肖。')).toBeOnTheScreen();
   });
 
   test('can be several', async () => {
     await openSearch();
-    await press(/^不要沖到/);
-    await press('雞', 'checkbox');
-    await press('鼠', 'checkbox');
-    await press('選好了');
+    await pressControl(/^不要沖到/);
+    await pressControl('雞', 'checkbox');
+    await pressControl('鼠', 'checkbox');
+    await pressControl('選好了');
 
     await searchMoveIn('2027-03-01', '2027-03-11');
 
@@ -159,19 +164,19 @@ describe('the excluded animals', () => {
 
   test('include the animal of a picked family member', async () => {
     await openSearch({ storedItems: FAMILY_ITEMS });
-    await press(/^不要沖到/);
+    await pressControl(/^不要沖到/);
 
-    await press('阿公', 'switch');
-    await press('選好了');
+    await pressControl('阿公', 'switch');
+    await pressControl('選好了');
 
     expect(screen.getByRole('button', { name: '不要沖到，鼠（阿公）' })).toBeOnTheScreen();
   });
 
   test('let the user add another family member', async () => {
     await openSearch({ storedItems: FAMILY_ITEMS });
-    await press(/^不要沖到/);
+    await pressControl(/^不要沖到/);
 
-    await press('再加一位家人');
+    await pressControl('再加一位家人');
 
     expect(screen.getByRole('heading', { name: '新增日子' })).toBeOnTheScreen();
   });
@@ -179,7 +184,7 @@ describe('the excluded animals', () => {
   test('offer only birthdays that have a year', async () => {
     await openSearch({ storedItems: FAMILY_ITEMS });
 
-    await press(/^不要沖到/);
+    await pressControl(/^不要沖到/);
 
     expect(screen.getAllByRole('switch')).toEqual([screen.getByRole('switch', { name: '阿公' })]);
   });
@@ -188,7 +193,7 @@ describe('the excluded animals', () => {
 describe('the filters', () => {
   test('keep only weekends', async () => {
     await openSearch();
-    await press('只找週六、週日', 'switch');
+    await pressControl('只找週六、週日', 'switch');
 
     await searchMoveIn('2027-03-01', '2027-03-11');
 
@@ -197,7 +202,7 @@ describe('the filters', () => {
 
   test('drop flagged days', async () => {
     await openSearch();
-    await press('避開有忌諱的日子', 'switch');
+    await pressControl('避開有忌諱的日子', 'switch');
 
     await searchMoveIn('2027-03-09', '2027-03-11');
 
@@ -247,7 +252,7 @@ describe('the results', () => {
     await openSearch();
     await searchMoveIn('2027-03-01', '2027-03-11');
 
-    await press(/^3月9日/);
+    await pressControl(/^3月9日/);
 
     expect(screen.getByRole('tab', { name: '今日' })).toBeSelected();
     expect(screen.getByText('二月初二')).toBeOnTheScreen();
@@ -256,9 +261,9 @@ describe('the results', () => {
   test('remain after a visit to one of them', async () => {
     await openSearch();
     await searchMoveIn('2027-03-09', '2027-03-11');
-    await press(/^3月9日/);
+    await pressControl(/^3月9日/);
 
-    await press('擇日', 'tab');
+    await pressControl('擇日', 'tab');
 
     expect(listResultDates()).toEqual(['3月9日', '3月11日']);
   });
@@ -266,7 +271,7 @@ describe('the results', () => {
   testOnAndroid('return with the system back button', async () => {
     await openSearch();
     await searchMoveIn('2027-03-09', '2027-03-11');
-    await press(/^3月9日/);
+    await pressControl(/^3月9日/);
 
     await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 
@@ -277,9 +282,9 @@ describe('the results', () => {
     await openSearch();
     await searchMoveIn('2027-03-01', '2027-03-11');
 
-    await press('改條件');
-    await press('只找週六、週日', 'switch');
-    await press('找好日子');
+    await pressControl('改條件');
+    await pressControl('只找週六、週日', 'switch');
+    await pressControl('找好日子');
 
     expect(listResultDates()).toEqual(['3月6日']);
   });
@@ -288,7 +293,7 @@ describe('the results', () => {
     const { sharing } = await openSearch();
     await searchMoveIn('2027-03-10', '2027-03-11');
 
-    await press('分享');
+    await pressControl('分享');
 
     expect(sharing.sharedTexts).toEqual([
       [
@@ -319,7 +324,7 @@ describe('a search without results', () => {
     await openSearch();
     await searchMoveIn('2027-03-07', '2027-03-08');
 
-    await press('把期間延長到那天');
+    await pressControl('把期間延長到那天');
 
     expect(listResultDates()).toEqual(['3月9日']);
   });
@@ -327,19 +332,19 @@ describe('a search without results', () => {
   test('moves the range when that match is over 366 days from the start', async () => {
     await openSearch();
     await selectActivityFromFullList('雇傭', /^請人做事/);
-    await press('找好日子');
+    await pressControl('找好日子');
 
-    await press('改從那天開始找');
+    await pressControl('改從那天開始找');
 
     expect(screen.getByText('2033年3月1日 – 2033年5月31日')).toBeOnTheScreen();
   });
 
   test('leads back to the form when no later match exists', async () => {
     await openSearch();
-    await press('只找週六、週日', 'switch');
+    await pressControl('只找週六、週日', 'switch');
     await searchMoveIn('2100-12-31', '2100-12-31');
 
-    await press('放寬條件');
+    await pressControl('放寬條件');
 
     expect(screen.getByRole('button', { name: '找好日子' })).toBeOnTheScreen();
   });

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { IGNORE_WORD_JOINERS } from '../../../test/support/ignoreWordJoiners';
-import { press, renderApp, typeText } from '../../../test/support/renderApp';
+import { pressControl, renderApp, typeText } from '../../../test/support/renderApp';
 
 async function openEvent(name) {
   await renderApp({ now: '2027-01-10T10:00+08:00' });
-  await press('月曆', 'tab');
-  await press('全年', 'radio');
+  await pressControl('月曆', 'tab');
+  await pressControl('全年', 'radio');
   await typeText('搜尋節日或神明', name);
-  await press(new RegExp(`，${name}，`));
+  await pressControl(new RegExp(`，${name}，`));
 }
 
 test.each([
@@ -32,7 +32,7 @@ test('shows a variant date with its Gregorian date', async () => {
 test('a date opens Today for that day', async () => {
   await openEvent('除夕');
 
-  await press('2027年2月5日，今年・星期五，還有 26 天');
+  await pressControl('2027年2月5日，今年・星期五，還有 26 天');
 
   expect(screen.getByText('2月5日拜什麼')).toBeOnTheScreen();
 });
@@ -40,7 +40,7 @@ test('a date opens Today for that day', async () => {
 test('a guide opens with the event’s date', async () => {
   await openEvent('關聖帝君聖誕');
 
-  await press(/^拜關聖帝君/);
+  await pressControl(/^拜關聖帝君/);
 
   expect(screen.getByText('農曆六月廿四', IGNORE_WORD_JOINERS)).toBeOnTheScreen();
 });
@@ -48,7 +48,7 @@ test('a guide opens with the event’s date', async () => {
 test('opens the shopping list of the event’s date', async () => {
   await openEvent('除夕');
 
-  await press('2月5日的採買清單');
+  await pressControl('2月5日的採買清單');
 
   expect(screen.getByRole('checkbox', { name: /年糕/ })).toBeOnTheScreen();
 });

@@ -4,11 +4,11 @@ import { createRule } from '../../../test/support/reminderRecords';
 import {
   createReminderDevice,
   getSwitch,
-  pressAndSync,
+  pressControlAndSync,
   readStoredRules,
   waitForSync,
 } from '../../../test/support/reminders';
-import { launchApp, press } from '../../../test/support/renderApp';
+import { launchApp, pressControl } from '../../../test/support/renderApp';
 
 function createWeiyaRule(fields) {
   return createRule({ type: 'feastDay', targetId: 'weiya', ...fields });
@@ -17,16 +17,16 @@ function createWeiyaRule(fields) {
 async function openWeiya(rules) {
   const services = await launchApp(createReminderDevice({ rules }));
   await waitForSync();
-  await press('月曆', 'tab');
-  await press(/，尾牙，十二月十六/);
+  await pressControl('月曆', 'tab');
+  await pressControl(/，尾牙，十二月十六/);
   return services;
 }
 
 test('switching on opens the editor for the event, and saving turns the switch on', async () => {
   const services = await openWeiya([]);
 
-  await press('提醒我', 'switch');
-  await pressAndSync('儲存');
+  await pressControl('提醒我', 'switch');
+  await pressControlAndSync('儲存');
 
   expect(readStoredRules(services)).toMatchObject([{ type: 'feastDay', targetId: 'weiya' }]);
   expect(getSwitch('提醒我')).toBeChecked();
@@ -35,8 +35,8 @@ test('switching on opens the editor for the event, and saving turns the switch o
 test('switching on reuses a disabled rule', async () => {
   const services = await openWeiya([createWeiyaRule({ enabled: false, daysAhead: 5 })]);
 
-  await press('提醒我', 'switch');
-  await pressAndSync('儲存並打開提醒');
+  await pressControl('提醒我', 'switch');
+  await pressControlAndSync('儲存並打開提醒');
 
   expect(readStoredRules(services)).toEqual([createWeiyaRule({ daysAhead: 5 })]);
 });
@@ -48,7 +48,7 @@ test('switching off disables only the event’s own rules', async () => {
     createRule({ id: 'all', type: 'feastDay' }),
   ]);
 
-  await pressAndSync('提醒我', 'switch');
+  await pressControlAndSync('提醒我', 'switch');
 
   expect(readStoredRules(services).map(({ enabled }) => enabled)).toEqual([false, false, true]);
 });
@@ -56,9 +56,9 @@ test('switching off disables only the event’s own rules', async () => {
 test('an event can have a second rule', async () => {
   const services = await openWeiya([createWeiyaRule()]);
 
-  await press('再加一個提醒');
-  await press('多提前一天');
-  await pressAndSync('儲存');
+  await pressControl('再加一個提醒');
+  await pressControl('多提前一天');
+  await pressControlAndSync('儲存');
 
   expect(readStoredRules(services).map(({ daysAhead }) => daysAhead)).toEqual([1, 2]);
 });

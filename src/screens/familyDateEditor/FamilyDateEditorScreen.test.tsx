@@ -7,7 +7,7 @@ import {
 } from '../../../test/support/familyRecords';
 import {
   createStoredItems,
-  press,
+  pressControl,
   restartApp,
   tapElementRepeatedly,
   typeText,
@@ -18,7 +18,7 @@ import { dateSearchStrings } from '../../i18n/strings/dateSearch';
 
 async function fillNewForm(values = {}) {
   const services = await openFamilyDates();
-  await press('新增日子');
+  await pressControl('新增日子');
   for (const [label, text] of Object.entries({ 稱呼: '阿嬤', 月: '8', 日: '15', ...values })) {
     await typeText(label, text);
   }
@@ -27,7 +27,7 @@ async function fillNewForm(values = {}) {
 
 async function editFirstDate(familyDateFields = [{}], options = {}) {
   const services = await openFamilyDates(familyDateFields, options);
-  await press(/^阿嬤，/);
+  await pressControl(/^阿嬤，/);
   return services;
 }
 
@@ -40,7 +40,7 @@ describe('adding a date', () => {
   test('stores the trimmed name and the lunar year', async () => {
     const services = await fillNewForm({ 稱呼: ' 阿𠮷　', '出生年（可不填）': '４０' });
 
-    await press('儲存');
+    await pressControl('儲存');
 
     expect(listStoredRecords(services, 'familyDates')).toEqual([
       createFamilyDate({ id: expect.any(String), name: '阿𠮷', lunarYear: 1951 }),
@@ -49,9 +49,9 @@ describe('adding a date', () => {
 
   test('creates one rule with the chosen timing', async () => {
     const services = await fillNewForm();
-    await press('晚上', 'radio');
+    await pressControl('晚上', 'radio');
 
-    await press('儲存');
+    await pressControl('儲存');
 
     const [{ id: targetId }] = listStoredRecords(services, 'familyDates');
     expect(listStoredRecords(services, 'reminderRules')).toMatchObject([
@@ -72,7 +72,7 @@ describe('adding a date', () => {
   test('requests the notification permission', async () => {
     const { notifications } = await fillNewForm();
 
-    await press('儲存');
+    await pressControl('儲存');
 
     expect(notifications.promptCount).toBe(1);
   });
@@ -80,8 +80,8 @@ describe('adding a date', () => {
   test('with the reminder off, the list says so', async () => {
     await fillNewForm();
 
-    await press('提醒我', 'switch');
-    await press('儲存');
+    await pressControl('提醒我', 'switch');
+    await pressControl('儲存');
 
     expect(screen.getByText('不提醒')).toBeOnTheScreen();
   });
@@ -89,18 +89,18 @@ describe('adding a date', () => {
   test('with the reminder off, no permission is requested', async () => {
     const { notifications } = await fillNewForm();
 
-    await press('提醒我', 'switch');
-    await press('儲存');
+    await pressControl('提醒我', 'switch');
+    await pressControl('儲存');
 
     expect(notifications.promptCount).toBe(0);
   });
 
   test('is refused from any screen when there are 200', async () => {
     await renderFamilyApp(createBirthdays(200).map((fields) => ({ ...fields, lunarYear: null })));
-    await press('擇日', 'tab');
-    await press(/^不要沖到/);
+    await pressControl('擇日', 'tab');
+    await pressControl(/^不要沖到/);
 
-    await press(dateSearchStrings['zh-TW'].animals.addFamily);
+    await pressControl(dateSearchStrings['zh-TW'].animals.addFamily);
 
     expect(screen.getByRole('heading', { name: '已經記滿了' })).toBeOnTheScreen();
   });
@@ -109,7 +109,7 @@ describe('adding a date', () => {
     const { alerts } = await fillNewForm();
     alerts.shouldConfirm = false;
 
-    await press('返回');
+    await pressControl('返回');
 
     expect(screen.getByLabelText('稱呼')).toHaveDisplayValue('阿嬤');
   });
@@ -137,14 +137,14 @@ describe('the preview', () => {
   test('says when the regular month replaces the leap month', async () => {
     await fillNewForm();
 
-    await press('這是閏月', 'switch');
+    await pressControl('這是閏月', 'switch');
 
     expect(screen.getByText('這一年沒有這個閏月，改在平常的那個月。')).toBeOnTheScreen();
   });
 
   test('puts an ID-card date before 春節 in the previous year', async () => {
     await fillNewForm({ 月: '2', 日: '11' });
-    await press('國曆', 'radio');
+    await pressControl('國曆', 'radio');
 
     await typeText('年', '45');
 
@@ -154,10 +154,10 @@ describe('the preview', () => {
 
   test('a worship day takes the lunar date of a typed Gregorian date', async () => {
     await fillNewForm({ 月: '2', 日: '11' });
-    await press('國曆', 'radio');
+    await pressControl('國曆', 'radio');
     await typeText('年', '45');
 
-    await press('自家拜拜', 'radio');
+    await pressControl('自家拜拜', 'radio');
 
     expect(screen.getByLabelText('月')).toHaveDisplayValue('12');
   });
@@ -179,7 +179,7 @@ describe('errors', () => {
   ])('%s "%s" is rejected and kept', async (label, text, expectedMessage) => {
     const services = await fillNewForm({ [label]: text });
 
-    await press('儲存');
+    await pressControl('儲存');
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
     expect(screen.getByLabelText(label).props.value).toBe(text);
@@ -190,9 +190,9 @@ describe('errors', () => {
 describe('editing a date', () => {
   test('a change of kind updates the same rule', async () => {
     const services = await editFirstDate();
-    await press('忌日', 'radio');
+    await pressControl('忌日', 'radio');
 
-    await press('儲存');
+    await pressControl('儲存');
 
     expect(listStoredRecords(services, 'reminderRules')).toMatchObject([
       { id: 'rule-阿嬤', type: 'deathAnniversary' },
@@ -203,7 +203,7 @@ describe('editing a date', () => {
     await editFirstDate();
     await typeText('日', '16');
 
-    await press('儲存');
+    await pressControl('儲存');
 
     expect(screen.getByText('9月16日 週四')).toBeOnTheScreen();
   });
@@ -211,7 +211,7 @@ describe('editing a date', () => {
   test('a change of kind does not keep the year of birth as the year of death', async () => {
     await editFirstDate([{ lunarYear: 1951 }]);
 
-    await press('忌日', 'radio');
+    await pressControl('忌日', 'radio');
 
     expect(screen.getByLabelText('過世那年（可不填）')).toHaveDisplayValue('');
   });
@@ -219,7 +219,7 @@ describe('editing a date', () => {
   test('saving creates a missing rule', async () => {
     const services = await editDateWithRules({});
 
-    await press('儲存');
+    await pressControl('儲存');
 
     expect(listStoredRecords(services, 'reminderRules')).toMatchObject([{ targetId: '阿嬤' }]);
   });
@@ -231,7 +231,7 @@ describe('editing a date', () => {
       second: { ...rule, id: 'second', daysAhead: 2 },
     });
 
-    await press('儲存');
+    await pressControl('儲存');
 
     expect(listStoredRecords(services, 'reminderRules')).toEqual([
       { ...rule, id: 'first', daysAhead: 7 },
@@ -243,7 +243,7 @@ describe('deleting a date', () => {
   test('removes it and its rule, and no other', async () => {
     const services = await editFirstDate([{}, { name: '阿公' }]);
 
-    await press('刪除這個日子');
+    await pressControl('刪除這個日子');
 
     expect(listStoredRecords(services, 'familyDates')).toMatchObject([{ name: '阿公' }]);
     expect(listStoredRecords(services, 'reminderRules')).toMatchObject([{ targetId: '阿公' }]);
@@ -253,7 +253,7 @@ describe('deleting a date', () => {
     const services = await editFirstDate();
     services.alerts.shouldConfirm = false;
 
-    await press('刪除這個日子');
+    await pressControl('刪除這個日子');
 
     expect(services.alerts.confirmations).toMatchObject([{ title: '要刪除「阿嬤」嗎？' }]);
     expect(listStoredRecords(services, 'familyDates')).toHaveLength(1);
@@ -264,7 +264,7 @@ describe('a failed write', () => {
   async function saveDateWithFailingWrites() {
     const services = await fillNewForm();
     services.storage.failsWrites = true;
-    await press('儲存');
+    await pressControl('儲存');
     return services;
   }
 
@@ -279,7 +279,7 @@ describe('a failed write', () => {
     const services = await saveDateWithFailingWrites();
     services.storage.failsWrites = false;
 
-    await press('再存一次');
+    await pressControl('再存一次');
     await restartApp(services);
 
     expect(listStoredRecords(services, 'familyDates')).toHaveLength(1);

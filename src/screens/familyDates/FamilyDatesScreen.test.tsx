@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { createBirthdays, createFamilyDate } from '../../../test/support/familyRecords';
-import { createStoredItems, press } from '../../../test/support/renderApp';
+import { createStoredItems, pressControl } from '../../../test/support/renderApp';
 import { openFamilyDates } from '../../../test/support/renderFamilyApp';
 import { getColors } from '../../theme/colors';
 
@@ -14,7 +14,7 @@ describe('the list', () => {
   test('offers to add a date when it is empty', async () => {
     await openFamilyDates();
 
-    await press('新增日子');
+    await pressControl('新增日子');
 
     expect(screen.getByLabelText('稱呼')).toBeOnTheScreen();
   });

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, renderApp, typeText } from '../../../test/support/renderApp';
+import { pressControl, renderApp, typeText } from '../../../test/support/renderApp';
 
 async function enterDate(calendarName, year, month, day) {
   await renderApp();
-  await press('月曆', 'tab');
-  await press('查日期');
-  await press(calendarName, 'radio');
+  await pressControl('月曆', 'tab');
+  await pressControl('查日期');
+  await pressControl(calendarName, 'radio');
   await typeText('年', year);
   await typeText('月', month);
   await typeText('日', day);
@@ -21,7 +21,7 @@ test('converts a 民國 date in full-width digits to lunar', async () => {
 test('converts a date in a leap month to Gregorian', async () => {
   await enterDate('農曆', '2033', '11', '1');
 
-  await press('這是閏月', 'switch');
+  await pressControl('這是閏月', 'switch');
 
   expect(screen.getByText('2033年12月22日')).toBeOnTheScreen();
 });
@@ -29,7 +29,7 @@ test('converts a date in a leap month to Gregorian', async () => {
 test('switching calendars converts the fields', async () => {
   await enterDate('國曆', '2027', '2', '5');
 
-  await press('農曆', 'radio');
+  await pressControl('農曆', 'radio');
 
   expect(['年', '月', '日'].map((label) => screen.getByLabelText(label).props.value)).toEqual([
     '2026',
@@ -48,7 +48,7 @@ test('a day that does not exist gets a message and keeps the text', async () => 
 test('opens the day on Today', async () => {
   await enterDate('農曆', '2030', '1', '1');
 
-  await press('看這一天');
+  await pressControl('看這一天');
 
   expect(screen.getByText('2月3日拜什麼')).toBeOnTheScreen();
 });
@@ -56,7 +56,7 @@ test('opens the day on Today', async () => {
 test('opens the month in Calendar', async () => {
   await enterDate('國曆', '1900', '1', '1');
 
-  await press('看這個月的月曆');
+  await pressControl('看這個月的月曆');
 
   expect(screen.getByText('1900年1月')).toBeOnTheScreen();
 });

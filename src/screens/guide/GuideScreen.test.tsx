@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { IGNORE_WORD_JOINERS } from '../../../test/support/ignoreWordJoiners';
 import { openHouseSpiritGuide } from '../../../test/support/offerings';
 import { openGuide } from '../../../test/support/openGuide';
-import { press, renderApp, restartApp } from '../../../test/support/renderApp';
+import { pressControl, renderApp, restartApp } from '../../../test/support/renderApp';
 
 async function renderGuide(guideId, date = '2027-01-23') {
   const services = await renderApp({ now: `${date}T10:00+08:00` });
@@ -51,7 +51,7 @@ test('has the disclaimer', async () => {
 test('shares the guide as text', async () => {
   const { sharing } = await renderGuide('dijizhu');
 
-  await press('把這篇傳給家人');
+  await pressControl('把這篇傳給家人');
 
   expect(sharing.sharedTexts).toEqual([
     expect.stringMatching(/^拜地基主\n時間：下午 1 點到 5 點\n.*\n1\. 搬一張矮桌：/s),
@@ -62,16 +62,16 @@ describe('the timeline', () => {
   test('opens the guide of an entry', async () => {
     await renderGuide('weiya');
 
-    await press('看「拜地基主」');
+    await pressControl('看「拜地基主」');
 
     expect(screen.getByText('廚房或後門，用矮桌')).toBeOnTheScreen();
   });
 
   test('going back returns to the first guide', async () => {
     await renderGuide('weiya');
-    await press('看「拜地基主」');
+    await pressControl('看「拜地基主」');
 
-    await press('返回');
+    await pressControl('返回');
 
     expect(screen.getByRole('heading', { name: '先後順序' })).toBeOnTheScreen();
   });
@@ -86,7 +86,7 @@ describe('the paper', () => {
 
   test('follows a region that is chosen here, also after a restart', async () => {
     const services = await renderGuide('dijizhu');
-    await press('中部', 'radio');
+    await pressControl('中部', 'radio');
 
     await restartApp(services);
     await openGuide('dijizhu');
@@ -97,7 +97,7 @@ describe('the paper', () => {
   test('opens its explanation', async () => {
     await renderGuide('dijizhu');
 
-    await press('刈金，先燒');
+    await pressControl('刈金，先燒');
 
     expect(screen.getByRole('heading', { name: /^刈金/ })).toBeOnTheScreen();
   });
@@ -155,7 +155,7 @@ describe('the prayer', () => {
 test('a good day to open leads to that day', async () => {
   await renderGuide('kaigong');
 
-  await press('2月14日・週日，正月初九・沖馬');
+  await pressControl('2月14日・週日，正月初九・沖馬');
 
   expect(screen.getByText('2月14日拜什麼')).toBeOnTheScreen();
 });

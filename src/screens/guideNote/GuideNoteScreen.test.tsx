@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { openGuide } from '../../../test/support/openGuide';
 import {
   createStoredItems,
-  press,
+  pressControl,
   renderApp,
   restartApp,
   typeText,
@@ -13,14 +13,14 @@ import { readStoredRecords } from '../../../test/support/storedRecords';
 async function typeNewNote(text) {
   const services = await renderApp();
   await openGuide('dijizhu');
-  await press('記下我們家的做法');
+  await pressControl('記下我們家的做法');
   await typeText('我們家的做法', text);
   return services;
 }
 
 test('a saved note is in the guide after a restart', async () => {
   const services = await typeNewNote(' 多拜一碗麵線\n');
-  await press('儲存');
+  await pressControl('儲存');
 
   await restartApp(services);
   await openGuide('dijizhu');
@@ -32,10 +32,10 @@ test('saving only spaces deletes the note', async () => {
   const storedItems = createStoredItems({ guideNotes: { dijizhu: '麵線', mazu: '鮮花' } });
   const services = await renderApp({ storedItems });
   await openGuide('dijizhu');
-  await press('修改');
+  await pressControl('修改');
   await typeText('我們家的做法', '　 ');
 
-  await press('儲存');
+  await pressControl('儲存');
 
   expect(readStoredRecords(services, 'guideNotes')).toEqual({ mazu: '鮮花' });
 });
@@ -58,7 +58,7 @@ test('declining to discard keeps the text', async () => {
   const { alerts } = await typeNewNote('麵線');
   alerts.shouldConfirm = false;
 
-  await press('返回');
+  await pressControl('返回');
 
   expect(screen.getByLabelText('我們家的做法')).toHaveDisplayValue('麵線');
 });
@@ -67,7 +67,7 @@ test('a failed save is reported and the note stays', async () => {
   const { storage } = await typeNewNote('多拜一碗麵線');
   storage.failsWrites = true;
 
-  await press('儲存');
+  await pressControl('儲存');
 
   expect(await screen.findByRole('alert')).toBeOnTheScreen();
   expect(screen.getByText('多拜一碗麵線')).toBeOnTheScreen();

@@ -1,18 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
 import { openGuide } from '../../../test/support/openGuide';
-import { press, renderApp } from '../../../test/support/renderApp';
+import { pressControl, renderApp } from '../../../test/support/renderApp';
 
 async function startSteps({ hasVoice = true } = {}) {
   const services = await renderApp();
   services.speech.hasVoice = hasVoice;
   await openGuide('dijizhu');
-  await press('一步一步拜');
+  await pressControl('一步一步拜');
   return services;
 }
 
 async function advanceSteps(stepCount) {
-  for (let stepIndex = 0; stepIndex < stepCount; stepIndex += 1) await press('下一步');
+  for (let stepIndex = 0; stepIndex < stepCount; stepIndex += 1) await pressControl('下一步');
 }
 
 describe('moving between steps', () => {
@@ -26,7 +26,7 @@ describe('moving between steps', () => {
     await startSteps();
 
     await advanceSteps(2);
-    await press('上一步');
+    await pressControl('上一步');
 
     expect(screen.getByText('第 2 步，共 7 步')).toBeOnTheScreen();
   });
@@ -46,7 +46,7 @@ describe('moving between steps', () => {
     await startSteps();
     await advanceSteps(6);
 
-    await press('拜好了');
+    await pressControl('拜好了');
 
     expect(screen.getByRole('heading', { name: '圓滿完成' })).toBeOnTheScreen();
   });
@@ -54,9 +54,9 @@ describe('moving between steps', () => {
   test('the finished state returns to the guide', async () => {
     await startSteps();
     await advanceSteps(6);
-    await press('拜好了');
+    await pressControl('拜好了');
 
-    await press('回到指南');
+    await pressControl('回到指南');
 
     expect(screen.getByRole('heading', { name: '供桌怎麼擺' })).toBeOnTheScreen();
   });
@@ -76,7 +76,7 @@ describe('reading aloud', () => {
 
   test('does not read later steps once stopped', async () => {
     const { speech } = await startSteps();
-    await press('停止朗讀');
+    await pressControl('停止朗讀');
 
     await advanceSteps(1);
 
@@ -85,7 +85,7 @@ describe('reading aloud', () => {
 
   test('announces the step to a screen reader while stopped', async () => {
     const { accessibility } = await startSteps();
-    await press('停止朗讀');
+    await pressControl('停止朗讀');
 
     await advanceSteps(1);
 
@@ -94,8 +94,8 @@ describe('reading aloud', () => {
 
   test('reads later steps again once resumed', async () => {
     const { speech } = await startSteps();
-    await press('停止朗讀');
-    await press('唸給我聽');
+    await pressControl('停止朗讀');
+    await pressControl('唸給我聽');
 
     await advanceSteps(1);
 
@@ -105,7 +105,7 @@ describe('reading aloud', () => {
   test('stops on leaving', async () => {
     const { speech } = await startSteps();
 
-    await press('返回');
+    await pressControl('返回');
 
     expect(speech.isSpeaking()).toBe(false);
   });
@@ -124,7 +124,7 @@ test('keeps the screen awake only while it is open', async () => {
   const { keepAwake } = await startSteps();
   const lockCountWhileOpen = keepAwake.heldTags.size;
 
-  await press('返回');
+  await pressControl('返回');
 
   expect([lockCountWhileOpen, keepAwake.heldTags.size]).toEqual([1, 0]);
 });

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { IGNORE_WORD_JOINERS } from '../../../test/support/ignoreWordJoiners';
-import { press, renderApp, typeText } from '../../../test/support/renderApp';
+import { pressControl, renderApp, typeText } from '../../../test/support/renderApp';
 
 async function openLibrary(date = '2027-01-23') {
   await renderApp({ now: `${date}T10:00+08:00` });
-  await press('拜拜', 'tab');
+  await pressControl('拜拜', 'tab');
 }
 
 test('lists what is coming up before the occasions', async () => {
@@ -20,7 +20,7 @@ test('lists what is coming up before the occasions', async () => {
 test('an upcoming guide opens with the date of its rite', async () => {
   await openLibrary();
 
-  await press('除夕，2月5日・週五，還有 13 天');
+  await pressControl('除夕，2月5日・週五，還有 13 天');
 
   expect(screen.getAllByText('農曆十二月廿九', IGNORE_WORD_JOINERS)).toHaveLength(3);
 });
@@ -51,7 +51,7 @@ test('the no-result state leads back to the library', async () => {
   await openLibrary();
   await typeText('搜尋拜拜指南', 'zzz');
 
-  await press('看全部指南');
+  await pressControl('看全部指南');
 
   expect(screen.getByRole('heading', { name: '最近要拜' })).toBeOnTheScreen();
 });
@@ -59,7 +59,7 @@ test('the no-result state leads back to the library', async () => {
 test('opens the glossary', async () => {
   await openLibrary();
 
-  await press('名詞解釋');
+  await pressControl('名詞解釋');
 
   expect(screen.getByRole('heading', { name: '名詞解釋' })).toBeOnTheScreen();
 });
@@ -67,7 +67,7 @@ test('opens the glossary', async () => {
 test('opens the New Year shopping list from the top in lunar month 12', async () => {
   await openLibrary();
 
-  await press(/^過年採買清單/);
+  await pressControl(/^過年採買清單/);
 
   expect(screen.getAllByRole('checkbox', { name: /年糕/ })[0]).toBeOnTheScreen();
 });

@@ -9,7 +9,7 @@ import { listItemNames } from '../../../test/support/offerings';
 import { openGuide } from '../../../test/support/openGuide';
 import {
   createStoredItems,
-  press,
+  pressControl,
   renderApp,
   restartApp,
   typeText,
@@ -21,13 +21,13 @@ const NAME_LABEL = '還要買什麼？';
 async function openEditor(records = {}) {
   const services = await renderApp({ storedItems: createStoredItems(records) });
   await openGuide('dijizhu');
-  await press('增減項目');
+  await pressControl('增減項目');
   return services;
 }
 
 async function addItem(text) {
   await typeText(NAME_LABEL, text);
-  await press('加進清單');
+  await pressControl('加進清單');
 }
 
 function listStoredNames(services) {
@@ -42,8 +42,8 @@ describe('a bundled item', () => {
   test('switching it off removes it from the checklist', async () => {
     await openEditor();
 
-    await press('米酒', 'switch');
-    await press('返回');
+    await pressControl('米酒', 'switch');
+    await pressControl('返回');
 
     expect(listItemNames()).toEqual(['雞腿便當', '水果', '地基主金', '線香']);
   });
@@ -54,8 +54,8 @@ describe('a bundled item', () => {
       offeringChecks: createTicks('dijizhu', ['rice-wine']),
     });
 
-    await press('米酒', 'switch');
-    await press('返回');
+    await pressControl('米酒', 'switch');
+    await pressControl('返回');
 
     expect(listItemNames({ checked: true })).toEqual(['米酒']);
   });
@@ -164,7 +164,7 @@ describe('adding an item', () => {
     alerts.shouldConfirm = false;
     await typeText(NAME_LABEL, '打火機');
 
-    await press('返回');
+    await pressControl('返回');
 
     expect(screen.getByLabelText(NAME_LABEL)).toHaveDisplayValue('打火機');
   });
@@ -179,7 +179,7 @@ describe('removing a custom item', () => {
   test('removes only that item', async () => {
     const services = await openEditor(RECORDS);
 
-    await press('刪除「打火機」');
+    await pressControl('刪除「打火機」');
 
     expect(listStoredNames(services)).toEqual(['衛生紙']);
   });
@@ -187,7 +187,7 @@ describe('removing a custom item', () => {
   test('removes its tick', async () => {
     const services = await openEditor(RECORDS);
 
-    await press('刪除「打火機」');
+    await pressControl('刪除「打火機」');
 
     expect(Object.keys(readStoredRecords(services, 'offeringChecks'))).toEqual(['dijizhu/fruit']);
   });
@@ -196,7 +196,7 @@ describe('removing a custom item', () => {
     const services = await openEditor(RECORDS);
     services.alerts.shouldConfirm = false;
 
-    await press('刪除「打火機」');
+    await pressControl('刪除「打火機」');
 
     expect(listStoredNames(services)).toEqual(['打火機', '衛生紙']);
   });

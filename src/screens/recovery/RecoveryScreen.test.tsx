@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, renderApp } from '../../../test/support/renderApp';
+import { pressControl, renderApp } from '../../../test/support/renderApp';
 import * as Headline from '../../ui/Headline';
 import * as MonthView from '../calendar/MonthView';
 import * as TermTitle from '../term/TermTitle';
@@ -18,9 +18,9 @@ function injectFailure(target, name) {
 
 async function openFailingAboutScreen() {
   const services = await renderApp();
-  await press('設定', 'tab');
+  await pressControl('設定', 'tab');
   const failure = injectFailure(Headline, 'Headline');
-  await press('關於這個 App');
+  await pressControl('關於這個 App');
   return { ...services, failure };
 }
 
@@ -40,7 +40,7 @@ test('the crash reporter receives the name of the first screen', async () => {
 test('the crash reporter receives the screen name after navigation', async () => {
   const { crashReporter } = await renderApp();
 
-  await press('月曆', 'tab');
+  await pressControl('月曆', 'tab');
 
   expect(crashReporter.screenName).toBe('Calendar');
 });
@@ -67,7 +67,7 @@ describe('an error in a pushed screen', () => {
   test('keeps the back button working', async () => {
     await openFailingAboutScreen();
 
-    await press('返回');
+    await pressControl('返回');
 
     expect(screen.getByRole('heading', { name: '設定' })).toBeOnTheScreen();
   });
@@ -76,7 +76,7 @@ describe('an error in a pushed screen', () => {
     const { failure } = await openFailingAboutScreen();
     failure.mockRestore();
 
-    await press(RETRY);
+    await pressControl(RETRY);
 
     expect(screen.getByRole('heading', { name: '關於' })).toBeOnTheScreen();
   });
@@ -84,7 +84,7 @@ describe('an error in a pushed screen', () => {
   test('is shown again after a failed retry', async () => {
     await openFailingAboutScreen();
 
-    await press(RETRY);
+    await pressControl(RETRY);
 
     expect(screen.getByRole('heading', { name: TITLE })).toBeOnTheScreen();
   });
@@ -93,10 +93,10 @@ describe('an error in a pushed screen', () => {
 test('a sheet that failed can be closed', async () => {
   await renderApp({ now: '2027-02-08T10:00+08:00' });
   injectFailure(TermTitle, 'TermTitle');
-  await press(/^忌，動土/);
+  await pressControl(/^忌，動土/);
   expect(screen.getByRole('heading', { name: TITLE })).toBeOnTheScreen();
 
-  await press('關閉');
+  await pressControl('關閉');
 
   expect(screen.queryByText(TITLE)).not.toBeOnTheScreen();
 });
@@ -105,7 +105,7 @@ test('a tab that failed is reported with its own name', async () => {
   const { crashReporter } = await renderApp();
   injectFailure(MonthView, 'MonthView');
 
-  await press('月曆', 'tab');
+  await pressControl('月曆', 'tab');
 
   expect(crashReporter.reports).toEqual([{ error: ERROR, screenName: 'Calendar' }]);
 });
@@ -113,9 +113,9 @@ test('a tab that failed is reported with its own name', async () => {
 test('a tab that failed leaves the other tabs usable', async () => {
   await renderApp();
   injectFailure(MonthView, 'MonthView');
-  await press('月曆', 'tab');
+  await pressControl('月曆', 'tab');
 
-  await press('設定', 'tab');
+  await pressControl('設定', 'tab');
 
   expect(screen.getByRole('heading', { name: '設定' })).toBeOnTheScreen();
 });
@@ -123,10 +123,10 @@ test('a tab that failed leaves the other tabs usable', async () => {
 test('a tab that failed recovers with a retry', async () => {
   await renderApp();
   const failure = injectFailure(MonthView, 'MonthView');
-  await press('月曆', 'tab');
+  await pressControl('月曆', 'tab');
   failure.mockRestore();
 
-  await press(RETRY);
+  await pressControl(RETRY);
 
   expect(screen.getByRole('tab', { name: '月曆' })).toBeSelected();
   expect(screen.queryByText(TITLE)).not.toBeOnTheScreen();
@@ -136,7 +136,7 @@ describe('an error outside every screen', () => {
   async function failNavigator() {
     const services = await renderApp();
     const failure = injectFailure(services.crashReporter, 'setScreenName');
-    await press('月曆', 'tab');
+    await pressControl('月曆', 'tab');
     failure.mockRestore();
     return services;
   }
@@ -150,7 +150,7 @@ describe('an error outside every screen', () => {
   test('ends with a retry, which opens Today', async () => {
     await failNavigator();
 
-    await press(RETRY);
+    await pressControl(RETRY);
 
     expect(screen.getByRole('tab', { name: '今日' })).toBeSelected();
   });

@@ -1,33 +1,37 @@
 import { screen } from '@testing-library/react-native';
 
 import { createRule } from '../../../test/support/reminderRecords';
-import { openReminders, pressAndSync, readStoredRules } from '../../../test/support/reminders';
-import { press, typeText } from '../../../test/support/renderApp';
+import {
+  openReminders,
+  pressControlAndSync,
+  readStoredRules,
+} from '../../../test/support/reminders';
+import { pressControl, typeText } from '../../../test/support/renderApp';
 
 async function openNewRule(options) {
   const services = await openReminders(options);
-  await press('新增提醒');
+  await pressControl('新增提醒');
   return services;
 }
 
 async function openStoredRule(rule) {
   const services = await openReminders({ rules: [rule] });
-  await press(/^修改，/);
+  await pressControl(/^修改，/);
   return services;
 }
 
 async function chooseDeity(name) {
-  await press('神明', 'radio');
-  await press(/選神明/);
+  await pressControl('神明', 'radio');
+  await pressControl(/選神明/);
   await typeText('搜尋神明或節日', name);
-  await press(new RegExp(`^${name}，`));
+  await pressControl(new RegExp(`^${name}，`));
 }
 
 test('previews the next notification', async () => {
   await openNewRule();
 
-  await press('多提前一天');
-  await press('晚上', 'radio');
+  await pressControl('多提前一天');
+  await pressControl('晚上', 'radio');
 
   expect(screen.getByText('1月20日 週三・晚上7:00')).toBeOnTheScreen();
   expect(screen.getByText('後天十五，記得買水果')).toBeOnTheScreen();
@@ -37,10 +41,10 @@ test('saves the chosen deity, day and time', async () => {
   const services = await openNewRule();
 
   await chooseDeity('媽祖生');
-  await press('少提前一天');
-  await press('早一小時');
-  await press('晚五分鐘');
-  await pressAndSync('儲存');
+  await pressControl('少提前一天');
+  await pressControl('早一小時');
+  await pressControl('晚五分鐘');
+  await pressControlAndSync('儲存');
 
   expect(readStoredRules(services)).toMatchObject([
     {
@@ -56,16 +60,16 @@ test('saves the chosen deity, day and time', async () => {
 test('a festival starts at 3 days ahead', async () => {
   await openNewRule();
 
-  await press('節日', 'radio');
+  await pressControl('節日', 'radio');
 
   expect(screen.getByText('前 3 天')).toBeOnTheScreen();
 });
 
 test('changing the type keeps the days ahead that the user chose', async () => {
   await openNewRule();
-  await press('多提前一天');
+  await pressControl('多提前一天');
 
-  await press('節日', 'radio');
+  await pressControl('節日', 'radio');
 
   expect(screen.getByText('前 2 天')).toBeOnTheScreen();
 });
@@ -78,7 +82,7 @@ test('the days ahead stop at 7', async () => {
 
 test('choosing 天公生 moves a same-day rule to 1 day ahead, its minimum', async () => {
   await openNewRule();
-  await press('少提前一天');
+  await pressControl('少提前一天');
 
   await chooseDeity('天公生');
 
@@ -88,11 +92,11 @@ test('choosing 天公生 moves a same-day rule to 1 day ahead, its minimum', asy
 
 test('a search without a match offers the whole list', async () => {
   await openNewRule();
-  await press('節日', 'radio');
-  await press(/選節日/);
+  await pressControl('節日', 'radio');
+  await pressControl(/選節日/);
   await typeText('搜尋神明或節日', 'zzz');
 
-  await press('看全部');
+  await pressControl('看全部');
 
   expect(screen.getByRole('button', { name: '臘八，農曆十二月初八・1月15日' })).toBeOnTheScreen();
 });
@@ -100,7 +104,7 @@ test('a search without a match offers the whole list', async () => {
 test('saving a disabled rule enables it', async () => {
   const services = await openStoredRule(createRule({ enabled: false }));
 
-  await pressAndSync('儲存並打開提醒');
+  await pressControlAndSync('儲存並打開提醒');
 
   expect(readStoredRules(services)).toEqual([createRule()]);
 });
@@ -108,7 +112,7 @@ test('saving a disabled rule enables it', async () => {
 test('saving a copy of a rule leaves one rule', async () => {
   const services = await openNewRule({ rules: [createRule()] });
 
-  await pressAndSync('儲存');
+  await pressControlAndSync('儲存');
 
   expect(readStoredRules(services)).toHaveLength(1);
 });
@@ -116,7 +120,7 @@ test('saving a copy of a rule leaves one rule', async () => {
 test('deletes a rule after confirmation', async () => {
   const services = await openStoredRule(createRule());
 
-  await pressAndSync('刪除這個提醒');
+  await pressControlAndSync('刪除這個提醒');
 
   expect(readStoredRules(services)).toEqual([]);
 });
@@ -125,26 +129,26 @@ test('keeps a rule when its deletion is cancelled', async () => {
   const services = await openStoredRule(createRule());
   services.alerts.shouldConfirm = false;
 
-  await pressAndSync('刪除這個提醒');
+  await pressControlAndSync('刪除這個提醒');
 
   expect(readStoredRules(services)).toEqual([createRule()]);
 });
 
 test('asks before discarding a change', async () => {
   const { alerts } = await openNewRule();
-  await press('晚一小時');
+  await pressControl('晚一小時');
 
-  await pressAndSync('返回');
+  await pressControlAndSync('返回');
 
   expect(alerts.confirmations.map(({ title }) => title)).toEqual(['還沒儲存']);
 });
 
 test('going back from the list of deities returns to the unchanged form', async () => {
   const { alerts } = await openNewRule();
-  await press('神明', 'radio');
-  await press(/選神明/);
+  await pressControl('神明', 'radio');
+  await pressControl(/選神明/);
 
-  await pressAndSync('返回');
+  await pressControlAndSync('返回');
 
   expect(screen.getByRole('radio', { name: '神明' })).toBeChecked();
   expect(alerts.confirmations).toEqual([]);
@@ -154,7 +158,7 @@ test('still asks before discarding after a deity was chosen', async () => {
   const { alerts } = await openNewRule();
   await chooseDeity('媽祖生');
 
-  await pressAndSync('返回');
+  await pressControlAndSync('返回');
 
   expect(alerts.confirmations).toHaveLength(1);
 });

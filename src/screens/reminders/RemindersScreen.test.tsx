@@ -5,11 +5,11 @@ import { createFamilyRule, createRule } from '../../../test/support/reminderReco
 import {
   getSwitch,
   openReminders,
-  pressAndSync,
+  pressControlAndSync,
   readStoredRules,
   waitForSync,
 } from '../../../test/support/reminders';
-import { press } from '../../../test/support/renderApp';
+import { pressControl } from '../../../test/support/renderApp';
 
 const UNDETERMINED_PERMISSION = { permission: 'undetermined' };
 
@@ -17,7 +17,7 @@ describe('the list', () => {
   test('when empty, adds 初一十五 in one tap', async () => {
     const services = await openReminders();
 
-    await pressAndSync('初一、十五提醒我');
+    await pressControlAndSync('初一、十五提醒我');
 
     expect(readStoredRules(services)).toEqual([createRule({ id: expect.any(String) })]);
   });
@@ -41,7 +41,7 @@ describe('the list', () => {
   test('switching a rule off cancels its notifications', async () => {
     const { notifications } = await openReminders({ rules: [createRule()] });
 
-    await pressAndSync('初一、十五', 'switch');
+    await pressControlAndSync('初一、十五', 'switch');
 
     expect(notifications.listPending()).toEqual([]);
   });
@@ -96,7 +96,7 @@ describe('the permission', () => {
   test('is requested when the first rule is enabled', async () => {
     const { notifications } = await openReminders({ notifications: UNDETERMINED_PERMISSION });
 
-    await pressAndSync('初一、十五提醒我');
+    await pressControlAndSync('初一、十五提醒我');
 
     expect(notifications.promptCount).toBe(1);
     expect(notifications.listPending()).toHaveLength(64);
@@ -105,7 +105,7 @@ describe('the permission', () => {
   test('shows the banner when the prompt is refused', async () => {
     await openReminders({ notifications: { ...UNDETERMINED_PERMISSION, promptAnswer: 'denied' } });
 
-    await pressAndSync('初一、十五提醒我');
+    await pressControlAndSync('初一、十五提醒我');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/手機沒有開通知/);
   });
@@ -116,7 +116,7 @@ describe('the permission', () => {
       notifications: UNDETERMINED_PERMISSION,
     });
 
-    await pressAndSync('允許通知');
+    await pressControlAndSync('允許通知');
 
     expect(notifications.listPending()).toHaveLength(64);
   });
@@ -127,7 +127,7 @@ describe('the permission', () => {
       notifications: { hasExactAlarmPermission: false },
     });
 
-    await press('去打開「鬧鐘與提醒」');
+    await pressControl('去打開「鬧鐘與提醒」');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/提醒可能會晚到/);
     expect(notifications.openedSettings).toEqual(['exactAlarms']);
@@ -141,7 +141,7 @@ test('a failed sync can be retried from its banner', async () => {
   });
   notifications.maxScheduleCallCount = Infinity;
 
-  await pressAndSync('再試一次');
+  await pressControlAndSync('再試一次');
 
   expect(notifications.listPending()).toHaveLength(64);
   expect(screen.queryByRole('alert')).toBeNull();

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createRule } from '../../../test/support/reminderRecords';
-import { openSettings, pressAndSync } from '../../../test/support/reminders';
-import { press } from '../../../test/support/renderApp';
+import { openSettings, pressControlAndSync } from '../../../test/support/reminders';
+import { pressControl } from '../../../test/support/renderApp';
 
 test.each([
   ['granted', '已經打開'],
@@ -17,7 +17,7 @@ test.each([
 test('opens the system settings', async () => {
   const { notifications } = await openSettings();
 
-  await press('手機通知設定');
+  await pressControl('手機通知設定');
 
   expect(notifications.openedSettings).toEqual(['app']);
 });
@@ -31,7 +31,7 @@ test('shows the date that reminders are scheduled through', async () => {
 test('the test button asks for the permission and shows a notification at once', async () => {
   const { notifications } = await openSettings({ notifications: { permission: 'undetermined' } });
 
-  await pressAndSync('傳通知試試');
+  await pressControlAndSync('傳通知試試');
 
   expect(notifications.listDelivered().map(({ title }) => title)).toEqual(['通知沒問題']);
 });
@@ -42,7 +42,7 @@ test.each([
 ])('with %j the test button says why nothing arrived', async (notifications, expectedText) => {
   await openSettings({ notifications });
 
-  await pressAndSync('傳通知試試');
+  await pressControlAndSync('傳通知試試');
 
   expect(screen.getByRole('alert')).toHaveTextContent(expectedText);
 });
@@ -50,7 +50,7 @@ test.each([
 test('the test notification leaves a full schedule intact', async () => {
   const { notifications } = await openSettings({ rules: [createRule()] });
 
-  await pressAndSync('傳通知試試');
+  await pressControlAndSync('傳通知試試');
 
   expect(notifications.listDelivered()).toHaveLength(1);
   expect(notifications.listPending()).toHaveLength(64);

@@ -1,17 +1,22 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createStoredItems, press, renderApp, restartApp } from '../../../test/support/renderApp';
+import {
+  createStoredItems,
+  pressControl,
+  renderApp,
+  restartApp,
+} from '../../../test/support/renderApp';
 
 async function openSettings(options) {
   const services = await renderApp(options);
-  await press('設定', 'tab');
+  await pressControl('設定', 'tab');
   return services;
 }
 
 test('the text size applies at once', async () => {
   await openSettings();
 
-  await press('大', 'radio');
+  await pressControl('大', 'radio');
 
   expect(screen.getByText('字的大小')).toHaveStyle({ fontSize: 24 });
 });
@@ -27,7 +32,7 @@ test('a change of the system font scale applies at once', async () => {
 test('high contrast applies on top of the system’s dark theme', async () => {
   await openSettings({ colorScheme: 'dark' });
 
-  await press('高對比', 'switch');
+  await pressControl('高對比', 'switch');
 
   expect(screen.getByText('字的大小')).toHaveStyle({ color: '#FFFFFF' });
 });
@@ -35,14 +40,14 @@ test('high contrast applies on top of the system’s dark theme', async () => {
 test('the chosen theme reaches the system’s own controls', async () => {
   const { display } = await openSettings();
 
-  await press('深色', 'radio');
+  await pressControl('深色', 'radio');
 
   expect(display.nativeTheme).toBe('dark');
 });
 
 test('the language survives a restart', async () => {
   const services = await openSettings();
-  await press('English', 'radio');
+  await pressControl('English', 'radio');
 
   await restartApp(services);
 
@@ -52,8 +57,8 @@ test('the language survives a restart', async () => {
 test('turning off 初一十五 removes it from the countdown', async () => {
   await openSettings({ now: '2027-01-21T10:00+08:00' });
 
-  await press('初一、十五', 'switch');
-  await press('今日', 'tab');
+  await pressControl('初一、十五', 'switch');
+  await pressControl('今日', 'tab');
 
   expect(screen.queryByRole('button', { name: /^接下來，十五/ })).toBeNull();
   expect(screen.getByRole('button', { name: /^接下來，尾牙/ })).toBeOnTheScreen();
@@ -62,10 +67,10 @@ test('turning off 初一十五 removes it from the countdown', async () => {
 test('a failed save is retried from its banner', async () => {
   const { storage } = await openSettings();
   storage.failsWrites = true;
-  await press('大', 'radio');
+  await pressControl('大', 'radio');
   storage.failsWrites = false;
 
-  await press('再存一次');
+  await pressControl('再存一次');
 
   expect(storage.items.settings).toBe('{"version":1,"records":{"textSize":"L"}}');
 });
@@ -81,17 +86,17 @@ test('an invalid stored setting is reported and the others still apply', async (
 test('About shows the disclaimer', async () => {
   await openSettings();
 
-  await press('關於這個 App');
+  await pressControl('關於這個 App');
 
   expect(screen.getByText(/請以家中與在地的做法為準/)).toBeOnTheScreen();
 });
 
 test('a licence expands to its text', async () => {
   await openSettings();
-  await press('關於這個 App');
-  await press('開放原始碼授權');
+  await pressControl('關於這個 App');
+  await pressControl('開放原始碼授權');
 
-  await press(/^Noto Serif TC/);
+  await pressControl(/^Noto Serif TC/);
 
   expect(screen.getByText(/SIL OPEN FONT LICENSE/)).toBeOnTheScreen();
 });

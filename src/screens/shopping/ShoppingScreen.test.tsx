@@ -9,7 +9,7 @@ import {
 import { listItemNames, openShoppingMode, toggleItem } from '../../../test/support/offerings';
 import {
   createStoredItems,
-  press,
+  pressControl,
   renderApp,
   restartApp,
   tapElementRepeatedly,
@@ -32,7 +32,7 @@ async function openGuideList(records = {}, guideId = 'dijizhu') {
 async function openDayList(records = {}, date = '2027-01-23') {
   const now = `${date}T10:00+08:00`;
   const services = await renderApp({ now, storedItems: createStoredItems(records) });
-  await press('要買什麼');
+  await pressControl('要買什麼');
   return services;
 }
 
@@ -135,7 +135,7 @@ describe('the finished state', () => {
     await openGuideList({ offeringChecks: FOUR_TICKS });
     await toggleItem('線香');
 
-    await press('買好了');
+    await pressControl('買好了');
 
     expect(screen.getByRole('button', { name: '採買模式・都買齊了' })).toBeOnTheScreen();
   });
@@ -150,9 +150,9 @@ describe('Reset', () => {
 
   test('Undo restores the stored ticks exactly', async () => {
     const services = await openGuideList({ offeringChecks: TWO_TICKS });
-    await press('清除勾選');
+    await pressControl('清除勾選');
 
-    await press('復原勾選');
+    await pressControl('復原勾選');
 
     expect(readStoredRecords(services, 'offeringChecks')).toEqual(TWO_TICKS);
   });
@@ -161,14 +161,14 @@ describe('Reset', () => {
     await openGuideList({ offeringChecks: TWO_TICKS });
     await tapElementRepeatedly(screen.getByRole('button', { name: '清除勾選' }), 2);
 
-    await press('復原勾選');
+    await pressControl('復原勾選');
 
     expect(listItemNames({ checked: true })).toEqual(['水果', '米酒']);
   });
 
   test('the next tick ends the offer to undo', async () => {
     await openGuideList({ offeringChecks: TWO_TICKS });
-    await press('清除勾選');
+    await pressControl('清除勾選');
 
     await toggleItem('線香');
 
@@ -179,7 +179,7 @@ describe('Reset', () => {
     const otherTicks = createTicks('chuxi', ['fruit']);
     const services = await openGuideList({ offeringChecks: { ...TWO_TICKS, ...otherTicks } });
 
-    await press('清除勾選');
+    await pressControl('清除勾選');
 
     expect(readStoredRecords(services, 'offeringChecks')).toMatchObject(otherTicks);
   });
@@ -225,16 +225,16 @@ describe('ticks over 7 days old', () => {
   test('starting again unticks them', async () => {
     await openGuideList({ offeringChecks: STALE_TICKS });
 
-    await press('重新開始');
+    await pressControl('重新開始');
 
     expect(listItemNames({ checked: true })).toEqual([]);
   });
 
   test('starting again can be undone', async () => {
     await openGuideList({ offeringChecks: STALE_TICKS });
-    await press('重新開始');
+    await pressControl('重新開始');
 
-    await press('復原勾選');
+    await pressControl('復原勾選');
 
     expect(listItemNames({ checked: true })).toEqual(['水果', '米酒']);
   });
@@ -242,8 +242,8 @@ describe('ticks over 7 days old', () => {
   test('keeping them also answers the offer in the guide', async () => {
     await openGuideList({ offeringChecks: STALE_TICKS });
 
-    await press('留著');
-    await press('關閉');
+    await pressControl('留著');
+    await pressControl('關閉');
 
     expect(queryPrompt()).toBeNull();
     expect(listItemNames({ checked: true })).toEqual(['水果', '米酒']);
@@ -252,7 +252,7 @@ describe('ticks over 7 days old', () => {
   test('starting again keeps the recent ticks of another rite', async () => {
     await openDayList({ offeringChecks: { ...STALE_TICKS, ...createTicks('weiya', ['incense']) } });
 
-    await press('重新開始');
+    await pressControl('重新開始');
 
     expect(listItemNames({ checked: true })).toEqual(['線香']);
   });
@@ -300,7 +300,7 @@ describe('sharing', () => {
       customOfferings: createCustomOfferings('dijizhu', ['打火機']),
     });
 
-    await press('傳給家人');
+    await pressControl('傳給家人');
 
     expect(sharing.sharedTexts).toEqual([
       '拜地基主・還差 4 樣\n\n□ 雞腿便當：2 個\n□ 地基主金：1 份\n□ 線香：1 包\n□ 打火機',
@@ -310,7 +310,7 @@ describe('sharing', () => {
   test('names the papers of a paper row', async () => {
     const { sharing } = await openGuideList({}, 'tudigong');
 
-    await press('傳給家人');
+    await pressControl('傳給家人');
 
     expect(sharing.sharedTexts[0]).toContain('□ 土地公的金紙：各 1 份（壽金、刈金、福金）');
   });
@@ -318,7 +318,7 @@ describe('sharing', () => {
   test('groups the items of a day by rite', async () => {
     const { sharing } = await openDayList();
 
-    await press('傳給家人');
+    await pressControl('傳給家人');
 
     expect(sharing.sharedTexts[0].match(/【.+】/g)).toEqual(['【尾牙】', '【拜地基主】']);
   });
@@ -328,7 +328,7 @@ describe('sharing', () => {
       offeringChecks: createTicks('dijizhu', DIJIZHU_ITEM_IDS),
     });
 
-    await press('傳給家人');
+    await pressControl('傳給家人');
 
     expect(sharing.sharedTexts[0].match(/【.+】/g)).toEqual(['【尾牙】']);
   });
@@ -344,7 +344,7 @@ describe('the screen lock', () => {
   test.each(['關閉', '增減項目'])('is released by %s', async (buttonName) => {
     const { keepAwake } = await openGuideList();
 
-    await press(buttonName);
+    await pressControl(buttonName);
 
     expect(keepAwake.heldTags.size).toBe(0);
   });
@@ -363,7 +363,7 @@ describe('a list whose items are all hidden', () => {
   test('leads to the editor', async () => {
     await openGuideList({ hiddenOfferings });
 
-    await press('增減項目');
+    await pressControl('增減項目');
 
     expect(screen.getAllByRole('switch', { checked: false })).toHaveLength(5);
   });
@@ -385,7 +385,7 @@ describe('the list of a day', () => {
   test('Reset unticks every rite', async () => {
     await openDayList({ offeringChecks: { ...TWO_TICKS, ...createTicks('weiya', ['incense']) } });
 
-    await press('清除勾選');
+    await pressControl('清除勾選');
 
     expect(getCounter('還差 15 樣')).toBeOnTheScreen();
   });
@@ -393,7 +393,7 @@ describe('the list of a day', () => {
   test('a heading opens the editor of its rite', async () => {
     await openDayList();
 
-    await press('增減「拜地基主」的項目');
+    await pressControl('增減「拜地基主」的項目');
 
     expect(screen.getByRole('heading', { name: '拜地基主的供品' })).toBeOnTheScreen();
   });
@@ -401,16 +401,16 @@ describe('the list of a day', () => {
   test('a related rite opens its own list', async () => {
     await openDayList({}, '2027-09-15');
 
-    await press('拜月老');
+    await pressControl('拜月老');
 
     expect(getCounter('還差 7 樣')).toBeOnTheScreen();
   });
 
   test('closing a related rite returns to the day', async () => {
     await openDayList({}, '2027-09-15');
-    await press('拜月老');
+    await pressControl('拜月老');
 
-    await press('關閉');
+    await pressControl('關閉');
 
     expect(screen.getByRole('heading', { name: '9月15日的採買' })).toBeOnTheScreen();
   });
@@ -419,8 +419,8 @@ describe('the list of a day', () => {
 describe('the New Year list', () => {
   async function openNewYearList() {
     await renderApp({ now: '2027-02-03T10:00+08:00' });
-    await press('拜拜', 'tab');
-    await press(/^過年採買清單/);
+    await pressControl('拜拜', 'tab');
+    await pressControl(/^過年採買清單/);
   }
 
   test('counts the items from 除夕 to 初五', async () => {

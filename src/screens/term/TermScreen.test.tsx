@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, renderApp, typeText } from '../../../test/support/renderApp';
+import { pressControl, renderApp, typeText } from '../../../test/support/renderApp';
 
 async function openTermFromGlossary(label) {
   await renderApp();
-  await press('拜拜', 'tab');
-  await press(/名詞解釋/);
+  await pressControl('拜拜', 'tab');
+  await pressControl(/名詞解釋/);
   await typeText('搜尋名詞和問題', label);
-  await press(new RegExp(`^${label}，`));
+  await pressControl(new RegExp(`^${label}，`));
 }
 
 test.each([
@@ -23,7 +23,7 @@ test.each([
 ])('the control %s opens a sheet that says %s', async (name, expectedText) => {
   await renderApp({ now: '2027-01-23T10:00+08:00' });
 
-  await press(name);
+  await pressControl(name);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
@@ -31,47 +31,47 @@ test.each([
 test('the sheet shows 注音', async () => {
   await renderApp();
 
-  await press(/^宜，移徙/);
+  await pressControl(/^宜，移徙/);
 
   expect(screen.getByText('ㄒㄧˇ', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 test('the clash sheet leads to 虛歲', async () => {
   await renderApp();
-  await press(/^沖猴/);
+  await pressControl(/^沖猴/);
 
-  await press('什麼是虛歲？');
+  await pressControl('什麼是虛歲？');
 
   expect(screen.getByText(/一出生就算一歲/)).toBeOnTheScreen();
 });
 
 test('closing the sheet returns to Today', async () => {
   await renderApp();
-  await press(/^沖猴/);
+  await pressControl(/^沖猴/);
 
-  await press('關閉');
+  await pressControl('關閉');
 
   expect(screen.getByText('今天拜什麼')).toBeOnTheScreen();
 });
 
 test('an activity’s sheet opens the date search with that activity chosen', async () => {
   await renderApp();
-  await press(/^宜，動土/);
+  await pressControl(/^宜，動土/);
 
-  await press('找適合動土的日子');
+  await pressControl('找適合動土的日子');
 
   expect(screen.getByRole('radio', { name: /^動土/ })).toBeChecked();
 });
 
 test('an activity’s sheet replaces earlier results with the form, keeping its filters', async () => {
   await renderApp();
-  await press('擇日', 'tab');
-  await press('只找週六、週日', 'switch');
-  await press('找好日子');
-  await press('今日', 'tab');
-  await press(/^宜，動土/);
+  await pressControl('擇日', 'tab');
+  await pressControl('只找週六、週日', 'switch');
+  await pressControl('找好日子');
+  await pressControl('今日', 'tab');
+  await pressControl(/^宜，動土/);
 
-  await press('找適合動土的日子');
+  await pressControl('找適合動土的日子');
 
   expect(screen.getByRole('switch', { name: '只找週六、週日' })).toBeChecked();
 });
@@ -79,7 +79,7 @@ test('an activity’s sheet replaces earlier results with the form, keeping its 
 test('the sheet of a term that is not an activity has no date search', async () => {
   await renderApp();
 
-  await press(/^沖猴/);
+  await pressControl(/^沖猴/);
 
   expect(screen.queryByRole('button', { name: /^找適合/ })).not.toBeOnTheScreen();
 });
@@ -93,7 +93,7 @@ test('the sheet of an activity that is never favourable has no date search', asy
 test('the date search opens from a sheet above the glossary', async () => {
   await openTermFromGlossary('安葬');
 
-  await press('找適合安葬的日子');
+  await pressControl('找適合安葬的日子');
 
   expect(screen.getByRole('radio', { name: '下葬進塔，安葬' })).toBeChecked();
 });
@@ -107,7 +107,7 @@ test('a paper’s sheet shows its drawing', async () => {
 test('the sheet of 聖筊 leads to 擲筊', async () => {
   await openTermFromGlossary('聖筊');
 
-  await press('什麼是擲筊？');
+  await pressControl('什麼是擲筊？');
 
   expect(screen.getByRole('heading', { name: '擲筊' })).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, swipe } from '../../../test/support/renderApp';
+import { pressControl, swipeView } from '../../../test/support/renderApp';
 import { renderFamilyApp } from '../../../test/support/renderFamilyApp';
 
 const TODAY = { lunarMonth: 1, lunarDay: 3 };
@@ -21,7 +21,7 @@ describe('the day’s family dates', () => {
   test('another day shows its own', async () => {
     await renderFamilyApp([{ lunarMonth: 1, lunarDay: 4 }]);
 
-    await swipe('day-swipe', -200);
+    await swipeView('day-swipe', -200);
 
     expect(screen.getByRole('button', { name: '阿嬤，生日' })).toBeOnTheScreen();
   });
@@ -29,7 +29,7 @@ describe('the day’s family dates', () => {
   test('those after the third are shown on request', async () => {
     await renderFamilyApp(['甲', '乙', '丙', '丁', '戊'].map((name) => ({ ...TODAY, name })));
 
-    await press('再看 2 筆');
+    await pressControl('再看 2 筆');
 
     expect(screen.getAllByText('今天生日')).toHaveLength(5);
   });
@@ -63,7 +63,7 @@ describe('the links', () => {
   test('the reminders row opens the reminders', async () => {
     await renderFamilyApp([]);
 
-    await press(/^提醒，/);
+    await pressControl(/^提醒，/);
 
     expect(screen.getByRole('heading', { name: '提醒' })).toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { IGNORE_WORD_JOINERS } from '../../../test/support/ignoreWordJoiners';
-import { press, renderApp, swipe } from '../../../test/support/renderApp';
+import { pressControl, renderApp, swipeView } from '../../../test/support/renderApp';
 
 function renderAppOnDate(date, time = '10:00') {
   return renderApp({ now: `${date}T${time}+08:00` });
@@ -16,9 +16,9 @@ describe('the top block', () => {
 
   test('怎麼拜 opens the only guide of the shown date', async () => {
     await renderAppOnDate('2027-02-13');
-    await press('後一天');
+    await pressControl('後一天');
 
-    await press('怎麼拜');
+    await pressControl('怎麼拜');
 
     expect(screen.getByText(/^玉皇.*今天是農曆正月初九/, IGNORE_WORD_JOINERS)).toBeOnTheScreen();
   });
@@ -26,7 +26,7 @@ describe('the top block', () => {
   test('怎麼拜 lists the guides of a day with several', async () => {
     await renderAppOnDate('2027-01-23');
 
-    await press('怎麼拜');
+    await pressControl('怎麼拜');
 
     expect(screen.getByRole('button', { name: '拜地基主，年節、入宅時拜' })).toBeOnTheScreen();
   });
@@ -34,7 +34,7 @@ describe('the top block', () => {
   test('要買什麼 opens the day’s shopping list', async () => {
     await renderAppOnDate('2027-01-23');
 
-    await press('要買什麼');
+    await pressControl('要買什麼');
 
     expect(screen.getByRole('checkbox', { name: /麻糬/ })).toBeOnTheScreen();
   });
@@ -42,7 +42,7 @@ describe('the top block', () => {
   test('the headline opens the event', async () => {
     await renderAppOnDate('2027-01-23');
 
-    await press('今天拜什麼，尾牙，謝土地公，再拜地基主，看由來和日期');
+    await pressControl('今天拜什麼，尾牙，謝土地公，再拜地基主，看由來和日期');
 
     expect(screen.getByRole('heading', { name: '日期' })).toBeOnTheScreen();
   });
@@ -58,7 +58,7 @@ describe('the top block', () => {
   test('is worded for the date when it is not today', async () => {
     await renderAppOnDate('2027-01-22');
 
-    await press('後一天');
+    await pressControl('後一天');
 
     expect(screen.getByText('1月23日拜什麼')).toBeOnTheScreen();
     expect(screen.getByText('8 天後')).toBeOnTheScreen();
@@ -79,7 +79,7 @@ describe('the top block', () => {
   test('opens a minor event from its secondary line', async () => {
     await renderAppOnDate('2027-02-11');
 
-    await press('今天是清水祖師聖誕');
+    await pressControl('今天是清水祖師聖誕');
 
     expect(screen.getByText(/北宋的高僧/)).toBeOnTheScreen();
   });
@@ -101,7 +101,7 @@ describe('宜 and 忌', () => {
   test('a long list expands to every term', async () => {
     await renderAppOnDate('2027-01-23');
 
-    await press('看全部宜，還有 9 項');
+    await pressControl('看全部宜，還有 9 項');
 
     expect(screen.getAllByRole('button', { name: /^宜，/ })).toHaveLength(16);
   });
@@ -141,7 +141,7 @@ describe('changing the day', () => {
   ])('a swipe of %i shows %s', async (translationX, expectedDate) => {
     await renderAppOnDate('2027-01-23');
 
-    await swipe('day-swipe', translationX);
+    await swipeView('day-swipe', translationX);
 
     expect(screen.getByText(expectedDate)).toBeOnTheScreen();
   });
@@ -151,9 +151,9 @@ describe('changing the day', () => {
     ['今日', 'tab'],
   ])('%s returns to today', async (name, role) => {
     await renderAppOnDate('2027-01-23');
-    await press('前一天');
+    await pressControl('前一天');
 
-    await press(name, role);
+    await pressControl(name, role);
 
     expect(screen.getByText('1月23日・今天')).toBeOnTheScreen();
   });
@@ -170,7 +170,7 @@ describe('changing the day', () => {
   test('a swipe stops at the end of the range', async () => {
     await renderAppOnDate('2100-12-31');
 
-    await swipe('day-swipe', -120);
+    await swipeView('day-swipe', -120);
 
     expect(screen.getByText('12月31日・今天')).toBeOnTheScreen();
   });
@@ -187,7 +187,7 @@ describe('the clock', () => {
 
   test('resuming after midnight shows the new day, even when another was open', async () => {
     const { clock, lifecycle } = await renderAppOnDate('2027-02-05', '21:00');
-    await press('前一天');
+    await pressControl('前一天');
 
     clock.setTime('2027-02-06T07:00+08:00');
     await act(() => lifecycle.enterForeground());
@@ -212,7 +212,7 @@ describe('the clock', () => {
 
     for (const tab of screen.getAllByRole('tab')) {
       const name = tab.props.accessibilityLabel;
-      await press(name, 'tab');
+      await pressControl(name, 'tab');
       expect(screen.getByRole('tab', { name })).toBeSelected();
     }
     expect(crashReporter.reports).toEqual([]);
@@ -223,7 +223,7 @@ describe('reading aloud', () => {
   test('reads the dates, the worship and the almanac, without 忌祭祀', async () => {
     const { speech } = await renderAppOnDate('2027-01-23');
 
-    await press('唸給我聽');
+    await pressControl('唸給我聽');
 
     expect(speech.utterances).toEqual([
       {
@@ -239,16 +239,16 @@ describe('reading aloud', () => {
     ['月曆', 'tab'],
   ])('stops on %s', async (name, role) => {
     const { speech } = await renderAppOnDate('2027-01-23');
-    await press('唸給我聽');
+    await pressControl('唸給我聽');
 
-    await press(name, role);
+    await pressControl(name, role);
 
     expect(speech.isSpeaking()).toBe(false);
   });
 
   test('can start again once it has finished', async () => {
     const { speech } = await renderAppOnDate('2027-01-23');
-    await press('唸給我聽');
+    await pressControl('唸給我聽');
 
     await act(async () => speech.finishSpeaking());
 
@@ -259,7 +259,7 @@ describe('reading aloud', () => {
     const { speech } = await renderAppOnDate('2027-01-23');
     speech.hasVoice = false;
 
-    await press('唸給我聽');
+    await pressControl('唸給我聽');
 
     expect(await screen.findByText('這支手機沒有中文語音')).toBeOnTheScreen();
   });

@@ -5,7 +5,7 @@ import { createRule } from '../../../test/support/reminderRecords';
 import {
   createStoredItems,
   launchApp,
-  press,
+  pressControl,
   renderApp,
   restartApp,
 } from '../../../test/support/renderApp';
@@ -35,7 +35,7 @@ test('a first launch requests no permission', async () => {
 test('a dismissed card stays hidden after a restart', async () => {
   const services = await renderApp();
 
-  await press('收起歡迎卡片');
+  await pressControl('收起歡迎卡片');
   await restartApp(services);
 
   expect(screen.queryByText(TITLE)).not.toBeOnTheScreen();
@@ -44,7 +44,7 @@ test('a dismissed card stays hidden after a restart', async () => {
 test('one tap sets size L and confirms it', async () => {
   const services = await renderApp();
 
-  await press(LARGER_TEXT, 'switch');
+  await pressControl(LARGER_TEXT, 'switch');
 
   expect(readStoredRecords(services, 'settings')).toEqual({ textSize: 'L' });
   expect(screen.getByText('字放大了。')).toBeOnTheScreen();
@@ -53,8 +53,8 @@ test('one tap sets size L and confirms it', async () => {
 test('a second tap restores size M', async () => {
   const services = await renderApp();
 
-  await press(LARGER_TEXT, 'switch');
-  await press(LARGER_TEXT, 'switch');
+  await pressControl(LARGER_TEXT, 'switch');
+  await pressControl(LARGER_TEXT, 'switch');
 
   expect(readStoredRecords(services, 'settings')).toEqual({ textSize: 'M' });
 });
@@ -62,7 +62,7 @@ test('a second tap restores size M', async () => {
 test('one tap saves the reminder and confirms its time', async () => {
   const services = await renderApp();
 
-  await press(REMINDER, 'switch');
+  await pressControl(REMINDER, 'switch');
 
   expect(listStoredRecords(services, 'reminderRules')).toMatchObject([
     { type: 'first15', targetId: null, daysAhead: 1, time: '08:00', enabled: true },
@@ -73,7 +73,7 @@ test('one tap saves the reminder and confirms its time', async () => {
 test('turning the reminder on requests the permission', async () => {
   const { notifications } = await renderApp();
 
-  await press(REMINDER, 'switch');
+  await pressControl(REMINDER, 'switch');
 
   expect(notifications.promptCount).toBe(1);
 });
@@ -83,7 +83,7 @@ test('a refused permission is explained', async () => {
   services.notifications.promptAnswer = 'denied';
   await launchApp(services);
 
-  await press(REMINDER, 'switch');
+  await pressControl(REMINDER, 'switch');
 
   expect(await screen.findByText('手機沒有開通知')).toBeOnTheScreen();
 });
@@ -97,7 +97,7 @@ test('an existing reminder shows as on', async () => {
 test('turning the reminder off keeps its rule, disabled', async () => {
   const services = await renderAppWithRule(STORED_RULE);
 
-  await press(REMINDER, 'switch');
+  await pressControl(REMINDER, 'switch');
 
   expect(readStoredRecords(services, 'reminderRules')).toEqual({
     rule: { ...STORED_RULE, enabled: false },
@@ -107,7 +107,7 @@ test('turning the reminder off keeps its rule, disabled', async () => {
 test('a disabled rule is enabled instead of duplicated', async () => {
   const services = await renderAppWithRule({ ...STORED_RULE, enabled: false });
 
-  await press(REMINDER, 'switch');
+  await pressControl(REMINDER, 'switch');
 
   expect(readStoredRecords(services, 'reminderRules')).toEqual({ rule: STORED_RULE });
 });

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { press, renderApp } from '../../../test/support/renderApp';
+import { pressControl, renderApp } from '../../../test/support/renderApp';
 
 async function openWidgetsPage(options) {
   await renderApp(options);
-  await press('設定', 'tab');
-  await press('桌面小工具');
+  await pressControl('設定', 'tab');
+  await pressControl('桌面小工具');
 }
 
 test.each(['小', '中', '大'])('previews today’s widget in size %s', async (size) => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { decodeBackup } from './backupFile';
 import releasedBackup from '../../../test/fixtures/backup-version-1.json';
-import { press, renderApp } from '../../../test/support/renderApp';
+import { pressControl, renderApp } from '../../../test/support/renderApp';
 
 // The fixture is a released format. Never edit it; add a fixture for each later version.
 
@@ -22,7 +22,7 @@ test('version 1 storage opens without a problem', async () => {
   );
   await renderApp({ now: '2027-09-15T10:00+08:00', storedItems });
 
-  await press(/^阿嬤/);
+  await pressControl(/^阿嬤/);
 
   expect(screen.getByDisplayValue('阿嬤')).toBeOnTheScreen();
   expect(screen.queryByText('有些資料讀不出來')).toBeNull();
