@@ -19,10 +19,13 @@ import { WorshipCard } from './WorshipCard';
 import { getAlmanacDay } from '../../domain/almanac/almanacDay';
 import { addDays, type IsoDate } from '../../domain/calendar/isoDate';
 import { isSupportedDate } from '../../domain/calendar/supportedRange';
+import { listHouseholdOccurrences } from '../../domain/reminders/anniversary';
 import { getWorshipSummary } from '../../domain/worship/worshipDays';
 import { dateFormats } from '../../i18n/dates/dateFormats';
 import { todayStrings } from '../../i18n/strings/today';
+import { useStores } from '../../store/appContext';
 import { useDevice, useToday } from '../../store/useDevice';
+import { useRecordList } from '../../store/useRecordList';
 import { useWorshipPreferences } from '../../store/useSettings';
 import { SECTION_GAP } from '../../theme/metrics';
 import { BelowFold } from '../../ui/BelowFold';
@@ -50,11 +53,16 @@ export function DayView({ date, onSelectDate }: DayViewProps): ReactNode {
   const today = useToday();
   const isDeviceDateDifferent = useDevice((state) => state.deviceDate !== state.today);
   const preferences = useWorshipPreferences();
+  const familyDates = useRecordList(useStores().persistent.familyDates);
   const speech = useSpeech();
 
   const isToday = date === today;
   const day = useMemo(() => getAlmanacDay(date), [date]);
   const summary = useMemo(() => getWorshipSummary(date, preferences), [date, preferences]);
+  const familyOccurrences = useMemo(
+    () => listHouseholdOccurrences(familyDates, date, date),
+    [familyDates, date],
+  );
   const isWorshipDay = summary.worshipDay !== null;
 
   const { stopSpeaking } = speech;
@@ -67,7 +75,7 @@ export function DayView({ date, onSelectDate }: DayViewProps): ReactNode {
 
   function toggleSpeech(): void {
     if (speech.isSpeaking) speech.stopSpeaking();
-    else speech.speakText(composeDaySpeech({ day, summary, isToday, language }));
+    else speech.speakText(composeDaySpeech({ day, summary, familyOccurrences, isToday, language }));
   }
 
   return (
@@ -94,7 +102,7 @@ export function DayView({ date, onSelectDate }: DayViewProps): ReactNode {
         )}
         <SwipeArea testID="day-swipe" onSwipe={stepDate} style={styles.sections}>
           <WorshipCard date={date} isToday={isToday} summary={summary} />
-          <FamilyOccasions key={date} date={date} />
+          <FamilyOccasions key={date} occurrences={familyOccurrences} />
           {isToday && <WelcomeCard />}
           <Card style={styles.almanacCard}>
             <DateBlock day={day} />

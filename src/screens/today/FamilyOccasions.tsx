@@ -1,17 +1,11 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
-import type { IsoDate } from '../../domain/calendar/isoDate';
-import {
-  listHouseholdOccurrences,
-  type FamilyDateOccurrence,
-} from '../../domain/reminders/anniversary';
+import type { FamilyDateOccurrence } from '../../domain/reminders/anniversary';
 import { getZodiacProfile } from '../../domain/reminders/familyDate';
 import { listSubstitutionNotes, listZodiacFacts } from '../../i18n/describeFamilyDate';
 import { familyDateStrings } from '../../i18n/strings/familyDates';
-import { useStores } from '../../store/appContext';
 import { useToday } from '../../store/useDevice';
-import { useRecordList } from '../../store/useRecordList';
 import { ListCard } from '../../ui/Card';
 import { FamilyRow } from '../../ui/FamilyRow';
 import { ListRow } from '../../ui/ListRow';
@@ -20,13 +14,12 @@ import { useLanguage, useStrings } from '../../ui/useLanguage';
 /** More rows would push the almanac far down the screen. */
 const COLLAPSED_ROW_COUNT = 3;
 
-/** The family dates on `date`, with the death anniversaries in a card of their own. */
-export function FamilyOccasions({ date }: { date: IsoDate }): ReactNode {
-  const familyDates = useRecordList(useStores().persistent.familyDates);
-  const occurrences = useMemo(
-    () => listHouseholdOccurrences(familyDates, date, date),
-    [familyDates, date],
-  );
+interface OccasionsProps {
+  occurrences: FamilyDateOccurrence[];
+}
+
+/** One day's family dates, with the death anniversaries in a card of their own. */
+export function FamilyOccasions({ occurrences }: OccasionsProps): ReactNode {
   return (
     <>
       <OccasionCard
@@ -39,7 +32,7 @@ export function FamilyOccasions({ date }: { date: IsoDate }): ReactNode {
   );
 }
 
-function OccasionCard({ occurrences }: { occurrences: FamilyDateOccurrence[] }): ReactNode {
+function OccasionCard({ occurrences }: OccasionsProps): ReactNode {
   const language = useLanguage();
   const strings = useStrings(familyDateStrings);
   const today = useToday();

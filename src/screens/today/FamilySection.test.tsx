@@ -26,6 +26,14 @@ describe('the day’s family dates', () => {
     expect(screen.getByRole('button', { name: '阿嬤，生日' })).toBeOnTheScreen();
   });
 
+  test('reading the day aloud names them after the date', async () => {
+    const { speech } = await renderFamilyApp([TODAY]);
+
+    await pressControl('唸給我聽');
+
+    expect(speech.utterances[0].text).toContain('農曆正月初三。阿嬤（生日）。');
+  });
+
   test('those after the third are shown on request', async () => {
     await renderFamilyApp(['甲', '乙', '丙', '丁', '戊'].map((name) => ({ ...TODAY, name })));
 

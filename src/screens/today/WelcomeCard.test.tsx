@@ -2,14 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../test/fakes/fakeServices';
 import { createRule } from '../../../test/support/reminderRecords';
+import { launchApp, pressControl, renderApp, restartApp } from '../../../test/support/renderApp';
 import {
   createStoredItems,
-  launchApp,
-  pressControl,
-  renderApp,
-  restartApp,
-} from '../../../test/support/renderApp';
-import { listStoredRecords, readStoredRecords } from '../../../test/support/storedRecords';
+  listStoredRecords,
+  readStoredRecords,
+} from '../../../test/support/storedRecords';
 
 const TITLE = '歡迎，需要這些嗎？';
 const LARGER_TEXT = '字大一點';

@@ -5,16 +5,19 @@ import type { AlmanacDay } from '../../domain/almanac/almanacDay';
 import { getWeekday } from '../../domain/calendar/isoDate';
 import { toLunarDate } from '../../domain/calendar/lunarDate';
 import type { Language } from '../../domain/language';
+import type { FamilyDateOccurrence } from '../../domain/reminders/anniversary';
 import type { WorshipSummary } from '../../domain/worship/worshipDays';
 import { dateFormats } from '../../i18n/dates/dateFormats';
 import { almanacStrings } from '../../i18n/strings/almanac';
 import { commonStrings } from '../../i18n/strings/common';
+import { familyDateStrings } from '../../i18n/strings/familyDates';
 import { speechStrings } from '../../i18n/strings/speech';
 import { worshipStrings } from '../../i18n/strings/worship';
 
 interface DaySpeechInput {
   day: AlmanacDay;
   summary: WorshipSummary;
+  familyOccurrences: FamilyDateOccurrence[];
   isToday: boolean;
   language: Language;
 }
@@ -64,11 +67,12 @@ function composeListSentence(
 
 /** Returns the text read aloud for a day. 忌祭祀 is omitted on a worship day. */
 export function composeDaySpeech(input: DaySpeechInput): string {
-  const { day, summary, language } = input;
+  const { day, summary, familyOccurrences, language } = input;
   const almanac = almanacStrings[language];
   const unfavourable = day.unfavourable.filter((id) => id !== 'worship' || !summary.worshipDay);
   return speechStrings[language].joinSentences([
     composeDateSentence(input),
+    ...familyOccurrences.map(familyDateStrings[language].formatNamedOccasion),
     ...composeWorshipSentences(input),
     composeListSentence(almanac.favourable, day.favourable, language),
     composeListSentence(almanac.unfavourable, unfavourable, language),
