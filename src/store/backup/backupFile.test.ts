@@ -130,6 +130,13 @@ test('a file over 10 MB is rejected before it is read', async () => {
   expect(readText).not.toHaveBeenCalled();
 });
 
+test('a file over 10 MB is rejected when its provider reports no size', async () => {
+  // 3,495,254 characters of three bytes each are two bytes over the limit.
+  const file = { sizeBytes: 0, readText: async () => '拜'.repeat(3_495_254) };
+
+  expect(await readBackup(file)).toEqual({ problem: { cause: 'too-large' } });
+});
+
 test('a file of exactly 10 MB is read', async () => {
   const file = { sizeBytes: 10_485_760, readText: async () => TEXT };
 

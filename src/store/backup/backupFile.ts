@@ -91,5 +91,10 @@ export function decodeBackup(text: string): BackupResult {
 /** Checks the size first, so that a video picked by mistake is never loaded into memory. */
 export async function readBackup(file: PickedFile): Promise<BackupResult> {
   if (file.sizeBytes > MAX_BACKUP_SIZE_BYTES) return { problem: { cause: 'too-large' } };
-  return file.readText().then(decodeBackup, () => ({ problem: { cause: 'unreadable' } }));
+  const text = await file.readText().catch(() => null);
+  if (text === null) return { problem: { cause: 'unreadable' } };
+  // sizeBytes is 0 when the file's provider does not report it.
+  const textSizeBytes = new TextEncoder().encode(text).length;
+  if (textSizeBytes > MAX_BACKUP_SIZE_BYTES) return { problem: { cause: 'too-large' } };
+  return decodeBackup(text);
 }
