@@ -8,7 +8,7 @@ export interface Theme {
   /** The width of the border that replaces a tinted fill in high contrast; otherwise 0. */
   tintBorderWidth: number;
   textScale: number;
-  /** True when side-by-side content must stack to fit the text. */
+  /** True when decoration and secondary controls give their room to the text. */
   isLargeText: boolean;
 }
 

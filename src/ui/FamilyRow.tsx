@@ -10,8 +10,8 @@ import { Pill } from './Pill';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
 import { useCardContentWidth } from './useContentWidth';
+import { useIsRowStacked } from './useIsRowStacked';
 import { useStrings } from './useLanguage';
-import { useTheme } from './useTheme';
 import type { Tone } from './useTone';
 import type { FamilyDate } from '../domain/reminders/familyDate';
 import { insertWordBreaks } from '../i18n/insertWordBreaks';
@@ -35,13 +35,13 @@ const DECORATION_WIDTH = 96;
 export function FamilyRow({ familyDate, pill, headline, factLines }: FamilyRowProps): ReactNode {
   const navigation = useNavigation();
   const { joinPhrases } = useStrings(commonStrings);
-  const { isLargeText } = useTheme();
+  const isStacked = useIsRowStacked();
   const cardWidth = useCardContentWidth();
 
   const { id, kind, name, lunarYear } = familyDate;
   const title = insertWordBreaks(name);
   const titleWidth = cardWidth - DECORATION_WIDTH;
-  const detailsWidth = isLargeText ? cardWidth : titleWidth;
+  const detailsWidth = isStacked ? cardWidth : titleWidth;
   const phrases = [name, pill?.text, headline, ...factLines.flat()];
   const details = (
     <View>
@@ -75,11 +75,11 @@ export function FamilyRow({ familyDate, pill, headline, factLines }: FamilyRowPr
               <Pill text={pill.text} tone={kind === 'deathAnniversary' ? 'ink' : pill.tone} />
             )}
           </View>
-          {!isLargeText && details}
+          {!isStacked && details}
         </View>
         <Icon source={ChevronRight} color="textSecondary" size={20} />
       </View>
-      {isLargeText && details}
+      {isStacked && details}
     </Pressable>
   );
 }

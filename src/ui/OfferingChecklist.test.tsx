@@ -7,7 +7,8 @@ import {
 } from '../../test/support/offeringRecords';
 import { listItemNames, toggleItem } from '../../test/support/offerings';
 import { openGuide } from '../../test/support/openGuide';
-import { createStoredItems, pressControl, renderApp } from '../../test/support/renderApp';
+import { pressControl, renderApp } from '../../test/support/renderApp';
+import { createStoredItems } from '../../test/support/storedRecords';
 
 async function openChecklist(guideId, records = {}) {
   await renderApp({ storedItems: createStoredItems(records) });

@@ -9,6 +9,7 @@ import { dateSearchStrings } from '../../i18n/strings/dateSearch';
 import { RADIUS } from '../../theme/metrics';
 import { Pressable } from '../../ui/Pressable';
 import { Text } from '../../ui/Text';
+import { useIsRowStacked } from '../../ui/useIsRowStacked';
 import { useStrings } from '../../ui/useLanguage';
 import { useTheme } from '../../ui/useTheme';
 
@@ -26,12 +27,13 @@ export function EndpointSelector({ range, endpoint, onChange }: EndpointSelector
   const strings = useStrings(dateSearchStrings).range;
   const { joinPhrases } = useStrings(commonStrings);
   const format = useStrings(dateFormats);
-  const { colors, borderWidth, isLargeText } = useTheme();
+  const { colors, borderWidth } = useTheme();
+  const isStacked = useIsRowStacked();
   return (
     <View
       role="radiogroup"
       aria-label={strings.endpointLabel}
-      style={[styles.group, !isLargeText && styles.row]}
+      style={[styles.group, !isStacked && styles.row]}
     >
       {ENDPOINTS.map((key) => {
         const isSelected = key === endpoint;
@@ -47,7 +49,7 @@ export function EndpointSelector({ range, endpoint, onChange }: EndpointSelector
             onPress={() => onChange(key)}
             style={[
               styles.cell,
-              !isLargeText && styles.equalCell,
+              !isStacked && styles.equalCell,
               { backgroundColor: colors.surface, padding: 10 - cellBorderWidth },
               { borderColor: isSelected ? colors.accent : colors.border },
               { borderWidth: cellBorderWidth },

@@ -3,15 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { dateSearchStrings } from '../../i18n/strings/dateSearch';
 import { Text } from '../../ui/Text';
+import { useIsRowStacked } from '../../ui/useIsRowStacked';
 import { useStrings } from '../../ui/useLanguage';
-import { useTheme } from '../../ui/useTheme';
 
 /** Each clock time is its own text, so that a line breaks only between two of them. */
 export function HoursLine({ hours }: { hours: readonly string[] }): ReactNode {
   const strings = useStrings(dateSearchStrings).results;
-  const { isLargeText } = useTheme();
+  const isStacked = useIsRowStacked();
   return (
-    <View style={!isLargeText && styles.row}>
+    <View style={!isStacked && styles.row}>
       <Text variant="caption" color="accent" isBold style={styles.name}>
         {strings.hours}
       </Text>

@@ -6,18 +6,18 @@ import { dateFormats } from '../../i18n/dates/dateFormats';
 import { dateSearchStrings } from '../../i18n/strings/dateSearch';
 import { getWeekdayColorName } from '../../theme/colors';
 import { Text } from '../../ui/Text';
+import { useIsRowStacked } from '../../ui/useIsRowStacked';
 import { useStrings } from '../../ui/useLanguage';
-import { useTheme } from '../../ui/useTheme';
 
 /** Repeats the month, because the lunar month beside it could be mistaken for the Gregorian one. */
 export function ResultDate({ date }: { date: IsoDate }): ReactNode {
   const { abbreviateMonth } = useStrings(dateSearchStrings).results;
   const format = useStrings(dateFormats);
-  const { isLargeText } = useTheme();
+  const isStacked = useIsRowStacked();
   const weekday = getWeekday(date);
   const color = getWeekdayColorName(weekday);
 
-  if (isLargeText) {
+  if (isStacked) {
     return (
       <View style={styles.line}>
         <Text variant="screenTitle" color={color}>

@@ -13,8 +13,8 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
+import { useIsRowStacked } from '../../ui/useIsRowStacked';
 import { useLanguage, useStrings } from '../../ui/useLanguage';
-import { useTheme } from '../../ui/useTheme';
 
 interface ResultsSummaryProps {
   form: SearchForm;
@@ -30,7 +30,7 @@ export function ResultsSummary({ form, results }: ResultsSummaryProps): ReactNod
   const strings = useStrings(dateSearchStrings).results;
   const { sharing } = useServices();
   const today = useToday();
-  const { isLargeText } = useTheme();
+  const isStacked = useIsRowStacked();
 
   function shareResults(): void {
     sharing.shareText(composeShareText({ form, results, today, language }));
@@ -45,14 +45,14 @@ export function ResultsSummary({ form, results }: ResultsSummaryProps): ReactNod
         <Text variant="screenTitle" color="onPrimary" maxFontSize={MAX_COUNT_FONT_SIZE}>
           {strings.formatCount(results.length)}
         </Text>
-        {isLargeText ? (
+        {isStacked ? (
           <IconButton label={strings.share} icon={Share2} onPress={shareResults} />
         ) : (
           <Button variant="gold" label={strings.share} icon={Share2} onPress={shareResults} />
         )}
       </View>
       <Text variant="caption" color="onPrimary" maxFontSize={MAX_DETAIL_FONT_SIZE}>
-        {isLargeText
+        {isStacked
           ? listConditions(form, today, language).join('\n')
           : formatConditions(form, today, language)}
       </Text>

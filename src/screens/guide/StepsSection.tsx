@@ -7,8 +7,8 @@ import { ListCard } from '../../ui/Card';
 import { CardText } from '../../ui/CardText';
 import { RoundBadge } from '../../ui/RoundBadge';
 import { SectionTitle } from '../../ui/SectionTitle';
+import { useIsRowStacked } from '../../ui/useIsRowStacked';
 import { useLanguage, useStrings } from '../../ui/useLanguage';
-import { useTheme } from '../../ui/useTheme';
 
 interface StepsSectionProps {
   steps: GuideStep[];
@@ -21,8 +21,8 @@ const TITLE_INDENT = BADGE_DIAMETER + BADGE_GAP;
 export function StepsSection({ steps }: StepsSectionProps): ReactNode {
   const language = useLanguage();
   const strings = useStrings(guideStrings);
-  const { isLargeText } = useTheme();
-  const detailIndent = isLargeText ? 0 : TITLE_INDENT;
+  const isStacked = useIsRowStacked();
+  const detailIndent = isStacked ? 0 : TITLE_INDENT;
   return (
     <>
       <SectionTitle text={strings.stepsTitle} />

@@ -15,9 +15,9 @@ import { Icon } from '../../ui/Icon';
 import { Pressable } from '../../ui/Pressable';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
+import { useIsRowStacked } from '../../ui/useIsRowStacked';
 import { useStrings } from '../../ui/useLanguage';
 import { useReminderFormat } from '../../ui/useReminderFormat';
-import { useTheme } from '../../ui/useTheme';
 import { useTone } from '../../ui/useTone';
 
 /** A rule's switch, above a button that shows its next reminder and opens its editor. */
@@ -26,7 +26,7 @@ export function RuleRow({ rule, title, nextReminder }: RuleItem): ReactNode {
   const strings = useStrings(reminderStrings);
   const { joinPhrases } = useStrings(commonStrings);
   const { formatTiming, formatFireDate } = useReminderFormat();
-  const { isLargeText } = useTheme();
+  const isStacked = useIsRowStacked();
   const { tintStyle } = useTone('ink');
   const saveRule = useSaveReminderRule();
 
@@ -55,7 +55,7 @@ export function RuleRow({ rule, title, nextReminder }: RuleItem): ReactNode {
         onPress={openEditor}
         style={[styles.status, tintStyle]}
       >
-        {!isLargeText && (
+        {!isStacked && (
           <Icon source={rule.enabled ? Bell : BellOff} color="textSecondary" size={18} />
         )}
         <View style={styles.statusTexts}>

@@ -9,13 +9,13 @@ import { commonStrings } from '../../i18n/strings/common';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
+import { useIsRowStacked } from '../../ui/useIsRowStacked';
 import { useStrings } from '../../ui/useLanguage';
-import { useTheme } from '../../ui/useTheme';
 
 export function ShoppingHeader({ list }: { list: ShoppingList }): ReactNode {
   const navigation = useNavigation();
   const { close } = useStrings(commonStrings);
-  const { isLargeText } = useTheme();
+  const isStacked = useIsRowStacked();
   const closeProps = { label: close, icon: X, onPress: () => navigation.goBack() };
   return (
     <>
@@ -23,7 +23,7 @@ export function ShoppingHeader({ list }: { list: ShoppingList }): ReactNode {
         <Text variant="sectionTitle" role="heading" maxFontSize={30} style={styles.title}>
           {list.title}
         </Text>
-        {isLargeText ? <IconButton {...closeProps} /> : <Button variant="pill" {...closeProps} />}
+        {isStacked ? <IconButton {...closeProps} /> : <Button variant="pill" {...closeProps} />}
       </View>
       {list.items.length > 0 && <RemainingCounter items={list.items} />}
     </>
