@@ -2,7 +2,8 @@ import { screen, within } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
 import { listItemNames, openHouseSpiritGuide, toggleItem } from '../support/offerings';
-import { createStoredItems, pressControl, renderApp } from '../support/renderApp';
+import { pressControl, renderApp } from '../support/renderApp';
+import { createStoredItems } from '../support/storedRecords';
 
 async function tickTwoItemsAndOpenShoppingMode(options = {}) {
   await renderApp({ languageCode: 'en', ...options });

@@ -2,6 +2,7 @@ import { test as baseTest, expect } from '@playwright/test';
 
 import { findLayoutProblems } from './findLayoutProblems';
 import { commonStrings } from '../../src/i18n/strings/common';
+import { createStoredItems } from '../support/storedRecords';
 
 const MAX_PAGE_HEIGHT = 6000;
 
@@ -44,17 +45,13 @@ function createDriver(page, variant) {
      * `now` is a time in Taiwan. `records` maps a storage key to its records, and `storedItems`
      * to its raw text. `parameters` are further query parameters of the preview.
      */
-    async launch({
+    async launchPreview({
       now = '2027-01-23T10:00',
       records = {},
       storedItems = {},
       parameters = {},
     } = {}) {
       const settings = { textSize, highContrast, isWelcomeDismissed: true, ...records.settings };
-      const recordItems = Object.entries({ ...records, settings }).map(([key, value]) => [
-        key,
-        JSON.stringify({ version: 1, records: value }),
-      ]);
       const query = new URLSearchParams({
         now,
         language: language === 'en' ? 'en' : 'zh',
@@ -62,7 +59,7 @@ function createDriver(page, variant) {
         ...parameters,
       });
       await page.evaluate(restartPreview, {
-        items: { ...Object.fromEntries(recordItems), ...storedItems },
+        items: { ...createStoredItems({ ...records, settings }), ...storedItems },
         query: query.toString(),
       });
       await page.getByRole('tablist').waitFor();
@@ -73,11 +70,11 @@ function createDriver(page, variant) {
     },
 
     /** Presses the first visible control whose name contains `name`. */
-    async press(name, role = 'button') {
+    async pressControl(name, role = 'button') {
       await page.getByRole(role, { name }).first().click();
     },
 
-    async fill(label, text) {
+    async fillField(label, text) {
       await page
         .getByLabel(label, { exact: true })
         .and(page.locator(':is(input, textarea):visible'))

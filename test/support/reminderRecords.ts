@@ -1,5 +1,3 @@
-export { indexById } from '../../src/domain/arrays';
-
 /** Defaults to an enabled rule for 初一 and 十五, one day ahead at 08:00. */
 export function createRule(fields = {}) {
   const defaults = { id: 'rule', type: 'first15', targetId: null, enabled: true };

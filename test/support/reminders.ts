@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createStoredItems, launchApp, pressControl } from './renderApp';
-import { listStoredRecords } from './storedRecords';
+import { launchApp, pressControl } from './renderApp';
+import { createStoredItems, listStoredRecords } from './storedRecords';
 import { indexById } from '../../src/domain/arrays';
 import { createFakeServices } from '../fakes/fakeServices';
 

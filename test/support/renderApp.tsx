@@ -5,16 +5,6 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { App } from '../../src/App';
 import { createFakeServices } from '../fakes/fakeServices';
 
-/** Returns the raw storage items for `recordsByKey`, in version 1 of each format. */
-export function createStoredItems(recordsByKey) {
-  return Object.fromEntries(
-    Object.entries(recordsByKey).map(([key, records]) => [
-      key,
-      JSON.stringify({ version: 1, records }),
-    ]),
-  );
-}
-
 /** Launches the whole app on `services` and waits for its first screen. */
 export async function launchApp(services) {
   await render(<App services={services} />);

@@ -1,5 +1,6 @@
 import { createFamilyDate, createFamilyRecords } from './familyRecords';
-import { createStoredItems, pressControl, renderApp } from './renderApp';
+import { pressControl, renderApp } from './renderApp';
+import { createStoredItems } from './storedRecords';
 
 /** Launches the app on lunar 1/3 of 2027 with a family date for each of `familyDateFields`. */
 export function renderFamilyApp(familyDateFields, options = {}) {

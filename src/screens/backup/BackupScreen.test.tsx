@@ -9,13 +9,8 @@ import {
   SAMPLE_USER_DATA,
 } from '../../../test/fakes/sampleUserData';
 import { createCustomOfferings } from '../../../test/support/offeringRecords';
-import {
-  createStoredItems,
-  pressControl,
-  renderApp,
-  restartApp,
-} from '../../../test/support/renderApp';
-import { readStoredRecords } from '../../../test/support/storedRecords';
+import { pressControl, renderApp, restartApp } from '../../../test/support/renderApp';
+import { createStoredItems, readStoredRecords } from '../../../test/support/storedRecords';
 import { encodeBackup } from '../../store/backup/backupFile';
 
 function encodeUserData(userData) {

@@ -3,12 +3,8 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { enterSearchRange, listResultLabels } from '../../../test/support/dateSearch';
 import { createFamilyDate } from '../../../test/support/familyRecords';
-import {
-  createStoredItems,
-  pressControl,
-  renderApp,
-  typeText,
-} from '../../../test/support/renderApp';
+import { pressControl, renderApp, typeText } from '../../../test/support/renderApp';
+import { createStoredItems } from '../../../test/support/storedRecords';
 import { indexById } from '../../domain/arrays';
 
 const FAMILY_ITEMS = createStoredItems({

@@ -6,14 +6,13 @@ import {
   createFamilyRecords,
 } from '../../../test/support/familyRecords';
 import {
-  createStoredItems,
   pressControl,
   restartApp,
   tapElementRepeatedly,
   typeText,
 } from '../../../test/support/renderApp';
 import { openFamilyDates, renderFamilyApp } from '../../../test/support/renderFamilyApp';
-import { listStoredRecords } from '../../../test/support/storedRecords';
+import { createStoredItems, listStoredRecords } from '../../../test/support/storedRecords';
 import { dateSearchStrings } from '../../i18n/strings/dateSearch';
 
 async function fillNewForm(values = {}) {

@@ -1,8 +1,9 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { createBirthdays, createFamilyDate } from '../../../test/support/familyRecords';
-import { createStoredItems, pressControl } from '../../../test/support/renderApp';
+import { pressControl } from '../../../test/support/renderApp';
 import { openFamilyDates } from '../../../test/support/renderFamilyApp';
+import { createStoredItems } from '../../../test/support/storedRecords';
 import { getColors } from '../../theme/colors';
 
 function listRowNames() {

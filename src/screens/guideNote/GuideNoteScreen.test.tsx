@@ -1,14 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { openGuide } from '../../../test/support/openGuide';
-import {
-  createStoredItems,
-  pressControl,
-  renderApp,
-  restartApp,
-  typeText,
-} from '../../../test/support/renderApp';
-import { readStoredRecords } from '../../../test/support/storedRecords';
+import { pressControl, renderApp, restartApp, typeText } from '../../../test/support/renderApp';
+import { createStoredItems, readStoredRecords } from '../../../test/support/storedRecords';
 
 async function typeNewNote(text) {
   const services = await renderApp();

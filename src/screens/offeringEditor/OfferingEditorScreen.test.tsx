@@ -7,14 +7,12 @@ import {
 } from '../../../test/support/offeringRecords';
 import { listItemNames } from '../../../test/support/offerings';
 import { openGuide } from '../../../test/support/openGuide';
+import { pressControl, renderApp, restartApp, typeText } from '../../../test/support/renderApp';
 import {
   createStoredItems,
-  pressControl,
-  renderApp,
-  restartApp,
-  typeText,
-} from '../../../test/support/renderApp';
-import { listStoredRecords, readStoredRecords } from '../../../test/support/storedRecords';
+  listStoredRecords,
+  readStoredRecords,
+} from '../../../test/support/storedRecords';
 
 const NAME_LABEL = '還要買什麼？';
 

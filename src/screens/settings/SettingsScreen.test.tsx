@@ -1,11 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import {
-  createStoredItems,
-  pressControl,
-  renderApp,
-  restartApp,
-} from '../../../test/support/renderApp';
+import { pressControl, renderApp, restartApp } from '../../../test/support/renderApp';
+import { createStoredItems } from '../../../test/support/storedRecords';
 
 async function openSettings(options) {
   const services = await renderApp(options);

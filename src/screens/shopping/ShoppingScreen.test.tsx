@@ -8,13 +8,12 @@ import {
 } from '../../../test/support/offeringRecords';
 import { listItemNames, openShoppingMode, toggleItem } from '../../../test/support/offerings';
 import {
-  createStoredItems,
   pressControl,
   renderApp,
   restartApp,
   tapElementRepeatedly,
 } from '../../../test/support/renderApp';
-import { readStoredRecords } from '../../../test/support/storedRecords';
+import { createStoredItems, readStoredRecords } from '../../../test/support/storedRecords';
 import { Text } from '../../ui/Text';
 
 // Records every render of a text, to find what a tick re-renders.

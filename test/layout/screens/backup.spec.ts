@@ -17,40 +17,40 @@ const REJECTED_FILES = [
 ];
 
 async function openBackup(app, launchOptions) {
-  await app.launch(launchOptions);
+  await app.launchPreview(launchOptions);
   await app.openTab('Settings');
-  await app.press(settingsStrings[app.language].backup);
+  await app.pressControl(settingsStrings[app.language].backup);
   return backupStrings[app.language];
 }
 
 test('a restore onto a fresh install', async ({ app }) => {
   const strings = await openBackup(app);
   await app.checkScreen('backup-fresh');
-  await app.press(strings.importBackup);
+  await app.pressControl(strings.importBackup);
   await app.checkScreen('backup-preview');
-  await app.press(strings.confirmImport);
+  await app.pressControl(strings.confirmImport);
   await app.checkScreen('backup-done');
 });
 
 test('an export, and a file with nothing new', async ({ app }) => {
   const strings = await openBackup(app, { records: SAMPLE_RECORDS });
-  await app.press(strings.exportBackup);
+  await app.pressControl(strings.exportBackup);
   await app.checkScreen('backup-exported');
-  await app.press(strings.importBackup);
+  await app.pressControl(strings.importBackup);
   await app.checkScreen('backup-no-changes');
 });
 
 test('a file with 200 family dates, and a failed save', async ({ app }) => {
   const strings = await openBackup(app, { parameters: { backup: 'large-family', fault: 'write' } });
-  await app.press(strings.importBackup);
+  await app.pressControl(strings.importBackup);
   await app.checkScreen('backup-large-family');
-  await app.press(strings.confirmImport);
+  await app.pressControl(strings.confirmImport);
   await app.checkScreen('backup-save-failed');
 });
 
 test('a failed export', async ({ app }) => {
   const strings = await openBackup(app, { parameters: { fault: 'share' } });
-  await app.press(strings.exportBackup);
+  await app.pressControl(strings.exportBackup);
   await app.checkScreen('backup-export-failed');
 });
 
@@ -62,7 +62,7 @@ test('a store that is not read', async ({ app }) => {
 for (const backup of REJECTED_FILES) {
   test(`the ${backup} file`, async ({ app }) => {
     const strings = await openBackup(app, { parameters: { backup } });
-    await app.press(strings.importBackup);
+    await app.pressControl(strings.importBackup);
     await app.checkScreen(`backup-${backup}`);
   });
 }

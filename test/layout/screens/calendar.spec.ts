@@ -4,53 +4,53 @@ import { dateInputStrings } from '../../../src/i18n/strings/dateInput';
 import { test } from '../layoutTest';
 
 test('the month view', async ({ app }) => {
-  await app.launch({ now: '2027-02-08T10:00' });
+  await app.launchPreview({ now: '2027-02-08T10:00' });
   await app.openTab('Calendar');
   await app.checkScreen('calendar-month');
 });
 
 test('another month, with a leap month', async ({ app }) => {
-  await app.launch({ now: '2033-11-08T10:00' });
+  await app.launchPreview({ now: '2033-11-08T10:00' });
   await app.openTab('Calendar');
-  await app.press(calendarStrings[app.language].nextMonth);
+  await app.pressControl(calendarStrings[app.language].nextMonth);
   await app.checkScreen('calendar-leap-month');
 });
 
 test('the year list and its search', async ({ app }) => {
   const strings = calendarStrings[app.language];
-  await app.launch({ now: '2027-02-08T10:00' });
+  await app.launchPreview({ now: '2027-02-08T10:00' });
   await app.openTab('Calendar');
-  await app.press(strings.views.year, 'radio');
+  await app.pressControl(strings.views.year, 'radio');
   await app.checkScreen('calendar-year');
-  await app.fill(strings.searchLabel, '菩薩');
+  await app.fillField(strings.searchLabel, '菩薩');
   await app.checkScreen('calendar-search');
-  await app.fill(strings.searchLabel, 'zzz');
+  await app.fillField(strings.searchLabel, 'zzz');
   await app.checkScreen('calendar-no-results');
 });
 
 test('a yearly event with variant dates', async ({ app }) => {
-  await app.launch({ now: '2027-03-08T10:00' });
+  await app.launchPreview({ now: '2027-03-08T10:00' });
   await app.openTab('Calendar');
-  await app.press(
+  await app.pressControl(
     new RegExp(`${getEventText('tudigong-birthday', app.language).name}[,，] ?(2nd|二月)`),
   );
   await app.checkScreen('event-yearly');
 });
 
 test('a monthly event', async ({ app }) => {
-  await app.launch({ now: '2027-01-02T10:00' });
-  await app.press(getEventText('chuyi', app.language).shortName);
+  await app.launchPreview({ now: '2027-01-02T10:00' });
+  await app.pressControl(getEventText('chuyi', app.language).shortName);
   await app.checkScreen('event-monthly');
 });
 
 test('going to a date', async ({ app }) => {
   const strings = dateInputStrings[app.language];
-  await app.launch({ now: '2034-01-19T10:00' });
+  await app.launchPreview({ now: '2034-01-19T10:00' });
   await app.openTab('Calendar');
-  await app.press(calendarStrings[app.language].goToDate);
+  await app.pressControl(calendarStrings[app.language].goToDate);
   await app.checkScreen('go-to-date');
-  await app.press(strings.calendarSystems.lunar, 'radio');
+  await app.pressControl(strings.calendarSystems.lunar, 'radio');
   await app.checkScreen('go-to-date-lunar');
-  await app.fill(strings.day, '31');
+  await app.fillField(strings.day, '31');
   await app.checkScreen('go-to-date-error');
 });

@@ -32,8 +32,12 @@ const LONG_NAMES = [
 ].map((fields) => createFamilyDate({ lunarMonth: 1, lunarDay: 3, lunarYear: 1972, ...fields }));
 
 async function openList(app, familyDates, launchOptions = {}) {
-  await app.launch({ now: NOW, records: createFamilyRecords(familyDates), ...launchOptions });
-  await app.press(familyDateStrings[app.language].title);
+  await app.launchPreview({
+    now: NOW,
+    records: createFamilyRecords(familyDates),
+    ...launchOptions,
+  });
+  await app.pressControl(familyDateStrings[app.language].title);
 }
 
 test('the empty list', async ({ app }) => {
@@ -65,25 +69,25 @@ test('a new date and its errors', async ({ app }) => {
   const strings = familyDateEditorStrings[app.language];
   const { month, day } = dateInputStrings[app.language];
   await openList(app, []);
-  await app.press(familyDateStrings[app.language].add);
+  await app.pressControl(familyDateStrings[app.language].add);
   await app.checkScreen('family-editor-new');
-  await app.fill(month, '5');
-  await app.fill(day, '30');
-  await app.fill(strings.yearLabels.lunarBirthday, '114');
-  await app.press(commonStrings[app.language].save);
+  await app.fillField(month, '5');
+  await app.fillField(day, '30');
+  await app.fillField(strings.yearLabels.lunarBirthday, '114');
+  await app.pressControl(commonStrings[app.language].save);
   await app.checkScreen('family-editor-errors');
-  await app.press(strings.kinds.householdWorship, 'radio');
-  await app.press(dateInputStrings[app.language].leapMonth, 'switch');
+  await app.pressControl(strings.kinds.householdWorship, 'radio');
+  await app.pressControl(dateInputStrings[app.language].leapMonth, 'switch');
   await app.checkScreen('family-editor-worship');
 });
 
 test('a new date at the limit', async ({ app }) => {
   const { animals } = dateSearchStrings[app.language];
   const familyDates = createBirthdays(200).map((fields) => ({ ...fields, lunarYear: null }));
-  await app.launch({ now: NOW, records: createFamilyRecords(familyDates) });
+  await app.launchPreview({ now: NOW, records: createFamilyRecords(familyDates) });
   await app.openTab('DateSearch');
-  await app.press(animals.title);
-  await app.press(animals.addFamily);
+  await app.pressControl(animals.title);
+  await app.pressControl(animals.addFamily);
   await app.checkScreen('family-editor-limit');
 });
 
@@ -91,18 +95,18 @@ test('a date from an ID card', async ({ app }) => {
   const strings = familyDateEditorStrings[app.language];
   const { year, month, day } = dateInputStrings[app.language];
   await openList(app, []);
-  await app.press(familyDateStrings[app.language].add);
-  await app.fill(strings.nameLabels.lunarBirthday, '阿嬤');
-  await app.press(strings.calendarSystems.gregorian, 'radio');
-  await app.fill(year, '45');
-  await app.fill(month, '2');
-  await app.fill(day, '11');
+  await app.pressControl(familyDateStrings[app.language].add);
+  await app.fillField(strings.nameLabels.lunarBirthday, '阿嬤');
+  await app.pressControl(strings.calendarSystems.gregorian, 'radio');
+  await app.fillField(year, '45');
+  await app.fillField(month, '2');
+  await app.fillField(day, '11');
   await app.checkScreen('family-editor-gregorian');
 });
 
 test('a first death anniversary', async ({ app }) => {
   await openList(app, HOUSEHOLD.slice(-1));
-  await app.press(/^阿祖/);
+  await app.pressControl(/^阿祖/);
   await app.checkScreen('family-editor-death');
 });
 
@@ -112,12 +116,12 @@ for (const [suffix, familyDates] of [
 ]) {
   test(`Today and Calendar with family dates${suffix}`, async ({ app }) => {
     const strings = calendarStrings[app.language];
-    await app.launch({ now: NOW, records: createFamilyRecords(familyDates) });
+    await app.launchPreview({ now: NOW, records: createFamilyRecords(familyDates) });
     await app.checkScreen(`family-today${suffix}`);
     await app.openTab('Calendar');
     await app.checkScreen(`family-month${suffix}`);
-    await app.press(strings.views.year, 'radio');
-    await app.press(strings.filters.family, 'radio');
+    await app.pressControl(strings.views.year, 'radio');
+    await app.pressControl(strings.filters.family, 'radio');
     await app.checkScreen(`family-year${suffix}`);
   });
 }

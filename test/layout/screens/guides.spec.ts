@@ -12,10 +12,10 @@ const NOTE = '阿嬤都多拜一碗麵線，酒用紅露酒。\nThe low table is
 
 async function openGuide(app, guideId, launchOptions) {
   const { title, summary } = JSON.parse(readFileSync(`src/content/guides/${guideId}.json`, 'utf8'));
-  await app.launch(launchOptions);
+  await app.launchPreview(launchOptions);
   await app.openTab('Guides');
-  await app.fill(guidesStrings[app.language].searchLabel, title[app.language]);
-  await app.press(summary[app.language]);
+  await app.fillField(guidesStrings[app.language].searchLabel, title[app.language]);
+  await app.pressControl(summary[app.language]);
 }
 
 async function saveTableScreenshots(page, variant, guideId) {
@@ -30,24 +30,24 @@ async function saveTableScreenshots(page, variant, guideId) {
 }
 
 test('the library', async ({ app }) => {
-  await app.launch();
+  await app.launchPreview();
   await app.openTab('Guides');
   await app.checkScreen('guides');
 });
 
 test('the library outside the New Year season', async ({ app }) => {
-  await app.launch({ now: '2027-07-20T10:00' });
+  await app.launchPreview({ now: '2027-07-20T10:00' });
   await app.openTab('Guides');
   await app.checkScreen('guides-summer');
 });
 
 test('the library’s search', async ({ app }) => {
   const { searchLabel } = guidesStrings[app.language];
-  await app.launch();
+  await app.launchPreview();
   await app.openTab('Guides');
-  await app.fill(searchLabel, '搬家');
+  await app.fillField(searchLabel, '搬家');
   await app.checkScreen('guides-results');
-  await app.fill(searchLabel, 'zzz');
+  await app.fillField(searchLabel, 'zzz');
   await app.checkScreen('guides-no-results');
 });
 
@@ -65,27 +65,27 @@ test('the note editor', async ({ app }) => {
   const strings = guideNoteStrings[app.language];
   await openGuide(app, 'install-altar');
   await app.checkScreen('guide-specialist');
-  await app.press(strings.add);
+  await app.pressControl(strings.add);
   await app.checkScreen('guide-note-empty');
-  await app.fill(strings.title, '拜'.repeat(1003));
+  await app.fillField(strings.title, '拜'.repeat(1003));
   await app.checkScreen('guide-note-too-long');
 });
 
 test('one step at a time', async ({ app }) => {
   const { next, finish } = guideStepsStrings[app.language];
   await openGuide(app, 'dijizhu');
-  await app.press(guideStrings[app.language].startSteps);
+  await app.pressControl(guideStrings[app.language].startSteps);
   await app.checkScreen('guide-steps-first');
-  for (let count = 0; count < 3; count += 1) await app.press(next);
+  for (let count = 0; count < 3; count += 1) await app.pressControl(next);
   await app.checkScreen('guide-steps-prayer');
-  for (let count = 0; count < 3; count += 1) await app.press(next);
-  await app.press(finish);
+  for (let count = 0; count < 3; count += 1) await app.pressControl(next);
+  await app.pressControl(finish);
   await app.checkScreen('guide-steps-finished');
 });
 
 test('one step at a time on a phone without a voice', async ({ app }) => {
   await openGuide(app, 'yuelao', { parameters: { fault: 'no-voice' } });
-  await app.press(guideStrings[app.language].startSteps);
+  await app.pressControl(guideStrings[app.language].startSteps);
   await app.checkScreen('guide-steps-no-voice');
 });
 

@@ -19,11 +19,11 @@ const DAUGHTER = { name: '淑芬', year: '63', month: '6', day: '5' };
 test.skip(({ variant }) => !JOURNEY_VARIANT_NAMES.includes(variant.name));
 
 async function fillIdCardBirthday(app, { name, year, month, day }) {
-  await app.fill('稱呼', name);
-  await app.press('國曆', 'radio');
-  await app.fill('年', year);
-  await app.fill('月', month);
-  await app.fill('日', day);
+  await app.fillField('稱呼', name);
+  await app.pressControl('國曆', 'radio');
+  await app.fillField('年', year);
+  await app.fillField('月', month);
+  await app.fillField('日', day);
 }
 
 function listScheduledNotifications(page) {
@@ -47,64 +47,65 @@ async function launchFromNotification(page, now) {
 
 async function openBackup(app) {
   await app.openTab('Settings');
-  await app.press('備份與換手機');
+  await app.pressControl('備份與換手機');
 }
 
 test('preparing 尾牙, from the notification to the market to the altar', async ({ app, page }) => {
-  await app.launch(FRESH_INSTALL);
+  await app.launchPreview(FRESH_INSTALL);
   await app.checkScreen('journey-weiya-1-welcome');
-  await app.press('尾牙');
-  await app.press('提醒我', 'switch');
+  await app.pressControl('尾牙');
+  await app.pressControl('提醒我', 'switch');
   await app.checkScreen('journey-weiya-2-reminder');
-  await app.press('儲存');
+  await app.pressControl('儲存');
 
   await launchFromNotification(page, '2027-01-22T08:00');
   await page.getByRole('heading', { name: '日期' }).waitFor();
   await app.checkScreen('journey-weiya-3-event');
 
-  await app.press('1月23日的採買清單');
+  await app.pressControl('1月23日的採買清單');
   await app.checkScreen('journey-weiya-4-market');
   for (const row of await page.getByRole('checkbox').all()) await row.click();
   await expect(page.getByRole('progressbar', { name: '都買齊了' })).toBeVisible();
   await page.getByText('都買齊了').last().scrollIntoViewIfNeeded();
   await app.checkScreen('journey-weiya-5-bought');
-  await app.press(/^(買好了|完成)$/);
+  await app.pressControl(/^(買好了|完成)$/);
 
-  await app.press(/^尾牙/);
+  await app.pressControl(/^尾牙/);
   await app.checkScreen('journey-weiya-6-guide');
-  await app.press('一步一步拜');
+  await app.pressControl('一步一步拜');
   await app.checkScreen('journey-weiya-7-first-step');
-  for (let count = 0; count < 6; count += 1) await app.press('下一步');
-  await app.press('拜好了');
+  for (let count = 0; count < 6; count += 1) await app.pressControl('下一步');
+  await app.pressControl('拜好了');
   await app.checkScreen('journey-weiya-8-finished');
 
   await expect(page.getByText('圓滿完成')).toBeVisible();
 });
 
 test('planning a move that avoids three family members’ animals', async ({ app, page }) => {
-  await app.launch(FRESH_INSTALL);
+  await app.launchPreview(FRESH_INSTALL);
   await app.openTab('DateSearch');
   await app.checkScreen('journey-move-1-form');
-  await app.press('搬家', 'radio');
-  await app.press('不要沖到');
+  await app.pressControl('搬家', 'radio');
+  await app.pressControl('不要沖到');
   await app.checkScreen('journey-move-2-animals');
-  await app.press('記下家人的生日');
+  await app.pressControl('記下家人的生日');
   await fillIdCardBirthday(app, GRANDMOTHER);
-  await app.press('儲存');
+  await app.pressControl('儲存');
   await app.checkScreen('journey-move-3-first-member');
   for (const member of [GRANDFATHER, DAUGHTER]) {
-    await app.press('再加一位家人');
+    await app.pressControl('再加一位家人');
     await fillIdCardBirthday(app, member);
-    await app.press('儲存');
+    await app.pressControl('儲存');
   }
-  for (const { name } of [GRANDMOTHER, GRANDFATHER, DAUGHTER]) await app.press(name, 'switch');
+  for (const { name } of [GRANDMOTHER, GRANDFATHER, DAUGHTER])
+    await app.pressControl(name, 'switch');
   await app.checkScreen('journey-move-4-three-animals');
-  await app.press('選好了');
+  await app.pressControl('選好了');
   await expect(
     page.getByRole('button', { name: '鼠（阿公）、虎（淑芬）、羊（阿嬤）' }),
   ).toBeVisible();
   await app.checkScreen('journey-move-5-filled-form');
-  await app.press('找好日子');
+  await app.pressControl('找好日子');
   await app.checkScreen('journey-move-6-results');
 
   const results = page.getByRole('button', { name: '吉時' });
@@ -121,40 +122,40 @@ test('restoring two birthdays and a death anniversary on a fresh install', async
   app,
   page,
 }) => {
-  await app.launch(FRESH_INSTALL);
-  await app.press('家人的日子');
+  await app.launchPreview(FRESH_INSTALL);
+  await app.pressControl('家人的日子');
   await app.checkScreen('journey-family-1-empty');
-  await app.press('新增日子');
+  await app.pressControl('新增日子');
   await app.checkScreen('journey-family-2-new');
   await fillIdCardBirthday(app, GRANDMOTHER);
   await app.checkScreen('journey-family-3-id-card');
-  await app.press('儲存');
-  await app.press('新增日子');
+  await app.pressControl('儲存');
+  await app.pressControl('新增日子');
   await fillIdCardBirthday(app, GRANDFATHER);
-  await app.press('儲存');
-  await app.press('新增日子');
-  await app.press('忌日', 'radio');
-  await app.fill('稱呼', '阿祖');
-  await app.fill('月', '3');
-  await app.fill('日', '8');
+  await app.pressControl('儲存');
+  await app.pressControl('新增日子');
+  await app.pressControl('忌日', 'radio');
+  await app.fillField('稱呼', '阿祖');
+  await app.fillField('月', '3');
+  await app.fillField('日', '8');
   await app.checkScreen('journey-family-4-death-anniversary');
-  await app.press('儲存');
+  await app.pressControl('儲存');
   await app.checkScreen('journey-family-5-list');
-  await app.press('返回');
+  await app.pressControl('返回');
   await openBackup(app);
-  await app.press('匯出備份檔');
+  await app.pressControl('匯出備份檔');
   await app.checkScreen('journey-family-6-exported');
 
-  await app.launch({ ...FRESH_INSTALL, parameters: { backup: 'last-export' } });
+  await app.launchPreview({ ...FRESH_INSTALL, parameters: { backup: 'last-export' } });
   await openBackup(app);
   await app.checkScreen('journey-family-7-fresh-install');
-  await app.press('還原備份檔');
+  await app.pressControl('還原備份檔');
   await app.checkScreen('journey-family-8-preview');
-  await app.press('加到這支手機');
+  await app.pressControl('加到這支手機');
   await app.checkScreen('journey-family-9-restored');
-  await app.press('完成');
+  await app.pressControl('完成');
   await app.openTab('Today');
-  await app.press('家人的日子');
+  await app.pressControl('家人的日子');
   await app.checkScreen('journey-family-10-restored-list');
 
   await expect(page.getByRole('button', { name: /^阿[公嬤祖]/ })).toHaveText([

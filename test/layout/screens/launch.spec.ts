@@ -12,23 +12,26 @@ function ignoreSimulatedCrashLogs() {
 
 test('the welcome card', async ({ app }) => {
   const strings = welcomeStrings[app.language];
-  await app.launch({ records: FIRST_LAUNCH_RECORDS });
+  await app.launchPreview({ records: FIRST_LAUNCH_RECORDS });
   await app.checkScreen('welcome');
-  await app.press(strings.reminder, 'switch');
+  await app.pressControl(strings.reminder, 'switch');
   await app.checkScreen('welcome-confirmed');
 });
 
 test('the welcome card with notifications denied', async ({ app }) => {
-  await app.launch({ records: FIRST_LAUNCH_RECORDS, parameters: { notifications: 'denied' } });
-  await app.press(welcomeStrings[app.language].reminder, 'switch');
+  await app.launchPreview({
+    records: FIRST_LAUNCH_RECORDS,
+    parameters: { notifications: 'denied' },
+  });
+  await app.pressControl(welcomeStrings[app.language].reminder, 'switch');
   await app.checkScreen('welcome-denied');
 });
 
 test('the recovery screen', async ({ app, page }) => {
   await page.evaluate(ignoreSimulatedCrashLogs);
-  await app.launch({ parameters: { crash: 'Calendar' } });
+  await app.launchPreview({ parameters: { crash: 'Calendar' } });
   await app.openTab('Calendar');
   await app.checkScreen('recovery');
-  await app.press(recoveryStrings[app.language].retry);
+  await app.pressControl(recoveryStrings[app.language].retry);
   await page.getByRole('tablist').waitFor();
 });

@@ -1,10 +1,11 @@
 import { getEventText } from '../../../src/content/events';
+import { indexById } from '../../../src/domain/arrays';
 import { reminderEditorStrings } from '../../../src/i18n/strings/reminderEditor';
 import { reminderStrings } from '../../../src/i18n/strings/reminders';
 import { reminderSettingsStrings } from '../../../src/i18n/strings/reminderSettings';
 import { reminderTimingStrings } from '../../../src/i18n/strings/reminderTiming';
 import { createFamilyDate } from '../../support/familyRecords';
-import { createFamilyRule, createRule, indexById } from '../../support/reminderRecords';
+import { createFamilyRule, createRule } from '../../support/reminderRecords';
 import { test } from '../layoutTest';
 
 const FAMILY_DATES = [
@@ -29,9 +30,9 @@ const RECORDS = { reminderRules: indexById(RULES), familyDates: indexById(FAMILY
 const ONE_RULE = { reminderRules: indexById([createRule()]) };
 
 async function openReminders(app, options) {
-  await app.launch(options);
+  await app.launchPreview(options);
   await app.openTab('Settings');
-  await app.press(reminderSettingsStrings[app.language].remindersHint);
+  await app.pressControl(reminderSettingsStrings[app.language].remindersHint);
 }
 
 test('the empty list', async ({ app }) => {
@@ -42,7 +43,7 @@ test('the empty list', async ({ app }) => {
 test('the rule list and a rule’s editor', async ({ app }) => {
   await openReminders(app, { records: RECORDS, parameters: { notifications: 'granted' } });
   await app.checkScreen('reminders');
-  await app.press(reminderStrings[app.language].ruleIsOff);
+  await app.pressControl(reminderStrings[app.language].ruleIsOff);
   await app.checkScreen('reminder-editor-edit');
 });
 
@@ -61,35 +62,37 @@ for (const [problem, parameters] of Object.entries({
 test('a new rule and its picker', async ({ app }) => {
   const strings = reminderEditorStrings[app.language];
   await openReminders(app);
-  await app.press(reminderStrings[app.language].addRule);
+  await app.pressControl(reminderStrings[app.language].addRule);
   await app.checkScreen('reminder-editor');
-  await app.press(strings.types.deityBirthday, 'radio');
-  await app.press(reminderTimingStrings[app.language].dayStepper.decrementLabel);
+  await app.pressControl(strings.types.deityBirthday, 'radio');
+  await app.pressControl(reminderTimingStrings[app.language].dayStepper.decrementLabel);
   await app.checkScreen('reminder-editor-deities');
-  await app.press(strings.targetTitles.deityBirthday);
+  await app.pressControl(strings.targetTitles.deityBirthday);
   await app.checkScreen('reminder-picker');
-  await app.fill(strings.searchLabel, 'zzz');
+  await app.fillField(strings.searchLabel, 'zzz');
   await app.checkScreen('reminder-picker-no-match');
 });
 
 test('a rule with no next date', async ({ app }) => {
   await openReminders(app, { now: '2100-12-31T23:00', records: ONE_RULE });
-  await app.press(reminderStrings[app.language].noNextReminder);
+  await app.pressControl(reminderStrings[app.language].noNextReminder);
   await app.checkScreen('reminder-editor-no-date');
 });
 
 test('an event with its own rule', async ({ app }) => {
-  await app.launch({ records: RECORDS, parameters: { notifications: 'denied' } });
+  await app.launchPreview({ records: RECORDS, parameters: { notifications: 'denied' } });
   await app.openTab('Calendar');
-  await app.press(new RegExp(`${getEventText('weiya', app.language).name}[,，] ?(12th|十二月)`));
+  await app.pressControl(
+    new RegExp(`${getEventText('weiya', app.language).name}[,，] ?(12th|十二月)`),
+  );
   await app.checkScreen('event-reminders');
 });
 
 for (const permission of ['granted', 'denied']) {
   test(`Settings with the permission ${permission}`, async ({ app }) => {
-    await app.launch({ records: ONE_RULE, parameters: { notifications: permission } });
+    await app.launchPreview({ records: ONE_RULE, parameters: { notifications: permission } });
     await app.openTab('Settings');
-    await app.press(reminderSettingsStrings[app.language].sendTest);
+    await app.pressControl(reminderSettingsStrings[app.language].sendTest);
     await app.checkScreen(`settings-notifications-${permission}`);
   });
 }

@@ -27,13 +27,13 @@ const CUSTOM_OFFERINGS = createCustomOfferings('dijizhu', CUSTOM_NAMES);
 async function openGuide(app, guideId) {
   const { title, summary } = JSON.parse(readFileSync(`src/content/guides/${guideId}.json`, 'utf8'));
   await app.openTab('Guides');
-  await app.fill(guidesStrings[app.language].searchLabel, title[app.language]);
-  await app.press(summary[app.language]);
+  await app.fillField(guidesStrings[app.language].searchLabel, title[app.language]);
+  await app.pressControl(summary[app.language]);
 }
 
 async function openShoppingMode(app, guideId) {
   await openGuide(app, guideId);
-  await app.press(offeringStrings[app.language].shoppingMode);
+  await app.pressControl(offeringStrings[app.language].shoppingMode);
 }
 
 /** Returns the offset of each row from the top of the window, as if the list were not scrolled. */
@@ -50,15 +50,15 @@ function measureRowOffsets(page) {
 }
 
 test('the list of a guide, and its reset', async ({ app }) => {
-  await app.launch({ records: { offeringChecks: TWO_TICKS } });
+  await app.launchPreview({ records: { offeringChecks: TWO_TICKS } });
   await openShoppingMode(app, 'dijizhu');
   await app.checkScreen('shopping-guide');
-  await app.press(offeringStrings[app.language].reset.shortLabel);
+  await app.pressControl(offeringStrings[app.language].reset.shortLabel);
   await app.checkScreen('shopping-undo');
 });
 
 test('ticking every row finishes the list and moves no row', async ({ app, page }) => {
-  await app.launch();
+  await app.launchPreview();
   await openShoppingMode(app, 'dijizhu');
   const initialOffsets = await measureRowOffsets(page);
   expect(initialOffsets).toHaveLength(5);
@@ -70,49 +70,51 @@ test('ticking every row finishes the list and moves no row', async ({ app, page 
 });
 
 test('old ticks and custom items', async ({ app }) => {
-  await app.launch({ records: { offeringChecks: STALE_TICKS, customOfferings: CUSTOM_OFFERINGS } });
+  await app.launchPreview({
+    records: { offeringChecks: STALE_TICKS, customOfferings: CUSTOM_OFFERINGS },
+  });
   await openShoppingMode(app, 'dijizhu');
   await app.checkScreen('shopping-stale');
 });
 
 test('a list whose items are all hidden', async ({ app }) => {
   const hiddenOfferings = createHiddenOfferings('dijizhu', DIJIZHU_ITEM_IDS);
-  await app.launch({ records: { hiddenOfferings } });
+  await app.launchPreview({ records: { hiddenOfferings } });
   await openShoppingMode(app, 'dijizhu');
   await app.checkScreen('shopping-empty');
 });
 
 test('the list of a day, with an empty rite and related rites', async ({ app }) => {
   const hiddenOfferings = createHiddenOfferings('dijizhu', DIJIZHU_ITEM_IDS);
-  await app.launch({ now: '2027-09-15T10:00', records: { hiddenOfferings } });
-  await app.press(worshipStrings[app.language].whatToBuy);
+  await app.launchPreview({ now: '2027-09-15T10:00', records: { hiddenOfferings } });
+  await app.pressControl(worshipStrings[app.language].whatToBuy);
   await app.checkScreen('shopping-day');
 });
 
 test('the New Year list', async ({ app }) => {
   const offeringChecks = createTicks('chuxi', ['dinner-dishes'], '2027-02-02T02:00:00.000Z');
-  await app.launch({ now: '2027-02-03T10:00', records: { offeringChecks } });
+  await app.launchPreview({ now: '2027-02-03T10:00', records: { offeringChecks } });
   await app.openTab('Guides');
-  await app.press(guidesStrings[app.language].newYearListTitle);
+  await app.pressControl(guidesStrings[app.language].newYearListTitle);
   await app.checkScreen('shopping-new-year');
 });
 
 test('the editor and its longest message', async ({ app }) => {
   const strings = offeringEditorStrings[app.language];
   const hiddenOfferings = createHiddenOfferings('dijizhu', ['rice-wine']);
-  await app.launch({ records: { hiddenOfferings, customOfferings: CUSTOM_OFFERINGS } });
+  await app.launchPreview({ records: { hiddenOfferings, customOfferings: CUSTOM_OFFERINGS } });
   await openShoppingMode(app, 'dijizhu');
-  await app.press(offeringStrings[app.language].editList);
+  await app.pressControl(offeringStrings[app.language].editList);
   await app.checkScreen('offering-editor');
-  await app.fill(strings.nameLabel, '米酒');
-  await app.press(strings.add);
+  await app.fillField(strings.nameLabel, '米酒');
+  await app.pressControl(strings.add);
   await app.checkScreen('offering-editor-error');
 });
 
 test('the checklist of a guide, with old ticks and custom items', async ({ app, page }) => {
   const offeringChecks = createTicks('tudigong', ['incense'], STALE_TIME);
   const customOfferings = createCustomOfferings('tudigong', CUSTOM_NAMES);
-  await app.launch({ records: { offeringChecks, customOfferings } });
+  await app.launchPreview({ records: { offeringChecks, customOfferings } });
   await openGuide(app, 'tudigong');
   await page
     .getByRole('heading', { name: offeringStrings[app.language].checklistTitle })

@@ -16,11 +16,11 @@ const TERM_IDS = [
 for (const termId of TERM_IDS) {
   test(`the sheet of ${termId}`, async ({ app }) => {
     const { label } = getTermText(termId, app.language);
-    await app.launch();
+    await app.launchPreview();
     await app.openTab('Guides');
-    await app.press(guidesStrings[app.language].glossary);
-    await app.fill(glossaryStrings[app.language].searchLabel, label);
-    await app.press(label);
+    await app.pressControl(guidesStrings[app.language].glossary);
+    await app.fillField(glossaryStrings[app.language].searchLabel, label);
+    await app.pressControl(label);
     await app.checkScreen(`term-${termId}`);
   });
 }

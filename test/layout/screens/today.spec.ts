@@ -20,14 +20,14 @@ const TIMES_BY_SCREENSHOT_NAME = {
 
 for (const [screenshotName, now] of Object.entries(TIMES_BY_SCREENSHOT_NAME)) {
   test(screenshotName, async ({ app }) => {
-    await app.launch({ now });
+    await app.launchPreview({ now });
     await app.checkScreen(screenshotName);
   });
 }
 
 test('the first screen holds 宜 and 忌 at size M', async ({ app, page, variant }) => {
   test.skip(variant.viewport.height < 844 || variant.textSize !== 'M');
-  await app.launch();
+  await app.launchPreview();
 
   const name = almanacStrings[app.language].unfavourable;
   await expect(page.getByRole('button', { name, exact: true })).toBeInViewport({ ratio: 1 });
@@ -35,44 +35,44 @@ test('the first screen holds 宜 and 忌 at size M', async ({ app, page, variant
 
 test('another date with its list expanded', async ({ app }) => {
   const strings = todayStrings[app.language];
-  await app.launch({ now: '2027-02-07T10:00' });
-  await app.press(strings.nextDay);
+  await app.launchPreview({ now: '2027-02-07T10:00' });
+  await app.pressControl(strings.nextDay);
   await app.checkScreen('today-other-date');
-  await app.press(strings.showAll);
+  await app.pressControl(strings.showAll);
   await app.checkScreen('today-expanded');
 });
 
 test('a phone without a voice', async ({ app }) => {
-  await app.launch({ parameters: { fault: 'no-voice' } });
-  await app.press(speechStrings[app.language].readAloud);
+  await app.launchPreview({ parameters: { fault: 'no-voice' } });
+  await app.pressControl(speechStrings[app.language].readAloud);
   await app.checkScreen('today-no-voice');
 });
 
 test('the list of a day with several events', async ({ app }) => {
-  await app.launch({ now: '2027-09-15T10:00' });
-  await app.press(worshipStrings[app.language].howToWorship);
+  await app.launchPreview({ now: '2027-09-15T10:00' });
+  await app.pressControl(worshipStrings[app.language].howToWorship);
   await app.checkScreen('day-events');
 });
 
 test('the sheet of an activity', async ({ app }) => {
-  await app.launch({ now: '2027-02-08T10:00' });
-  await app.press(getTermText('break-ground', app.language).label);
+  await app.launchPreview({ now: '2027-02-08T10:00' });
+  await app.pressControl(getTermText('break-ground', app.language).label);
   await app.checkScreen('term-activity');
 });
 
 test('the sheet of the hours', async ({ app }) => {
-  await app.launch();
-  await app.press(todayStrings[app.language].now);
+  await app.launchPreview();
+  await app.pressControl(todayStrings[app.language].now);
   await app.checkScreen('term-hours');
 });
 
 test('the sheet of a solar term', async ({ app }) => {
-  await app.launch();
-  await app.press(getTermText('dahan', app.language).label);
+  await app.launchPreview();
+  await app.pressControl(getTermText('dahan', app.language).label);
   await app.checkScreen('term-solar-term');
 });
 
 test('a device whose date differs from Taiwan’s', async ({ app }) => {
-  await app.launch({ parameters: { utcOffset: -5 } });
+  await app.launchPreview({ parameters: { utcOffset: -5 } });
   await app.checkScreen('today-abroad');
 });

@@ -9,9 +9,9 @@ const DAYS = {
 
 for (const [screenshotName, now] of Object.entries(DAYS)) {
   test(`the widgets page at ${now}`, async ({ app }) => {
-    await app.launch({ now });
+    await app.launchPreview({ now });
     await app.openTab('Settings');
-    await app.press(settingsStrings[app.language].widgets);
+    await app.pressControl(settingsStrings[app.language].widgets);
     await app.checkScreen(screenshotName);
   });
 }
