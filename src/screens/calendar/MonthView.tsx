@@ -1,5 +1,5 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { type ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 
 import {
   isFamilyEntry,
@@ -28,6 +28,9 @@ import { ScrollBody } from '../../ui/ScrollBody';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { SwipeArea } from '../../ui/SwipeArea';
 import { useStrings } from '../../ui/useLanguage';
+
+/** The most rows that a phone shows below the grid without scrolling. */
+const FIRST_SCREEN_ROW_COUNT = 4;
 
 export function MonthView({ date, header, onSelectDate }: CalendarViewProps): ReactNode {
   const strings = useStrings(calendarStrings);
@@ -75,8 +78,10 @@ export function MonthView({ date, header, onSelectDate }: CalendarViewProps): Re
             <MonthLegend hasFamilyDates={entries.some(isFamilyEntry)} />
           </MonthCard>
         </SwipeArea>
+        {upcomingEntries.length > 0 && (
+          <EntryCard key={`${monthStart} upcoming`} entries={upcomingEntries} />
+        )}
         <BelowFold key={monthStart}>
-          {upcomingEntries.length > 0 && <EntryCard entries={upcomingEntries} />}
           <SectionTitle text={strings.solarTermsTitle} />
           <ListCard>
             {getSolarTermsOfMonth(date).map((period) => (
@@ -95,10 +100,12 @@ export function MonthView({ date, header, onSelectDate }: CalendarViewProps): Re
   );
 }
 
+/** Mounts the rows after FIRST_SCREEN_ROW_COUNT in a background render. */
 function EntryCard({ entries }: { entries: CalendarEntry[] }): ReactNode {
+  const rowCount = useDeferredValue(Infinity, FIRST_SCREEN_ROW_COUNT);
   return (
     <ListCard>
-      {entries.map((entry) => (
+      {entries.slice(0, rowCount).map((entry) => (
         <EntryRow key={getEntryKey(entry)} entry={entry} />
       ))}
     </ListCard>
