@@ -28,6 +28,8 @@ function createDriver(page, variant) {
 
   async function waitForPaint() {
     await page.evaluate(async () => {
+      // A background task runs only after React's tasks, which include any deferred render.
+      await scheduler.postTask(() => {}, { priority: 'background' });
       await document.fonts.ready;
       await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
     });
