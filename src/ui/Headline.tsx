@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Censer } from './Censer';
 import { Text } from './Text';
 import { useCardContentWidth } from './useContentWidth';
+import { useIsRowStacked } from './useIsRowStacked';
 import { useLanguage } from './useLanguage';
-import { useTheme } from './useTheme';
 import { getFittingFontSize } from '../theme/typography';
 
 interface HeadlineProps {
@@ -19,10 +19,10 @@ const MIN_WIDTH_WITH_CENSER = 300;
 
 /** The top of a `primary` Card. The censer is omitted where the text needs its width. */
 export function Headline({ heading, title, subtitle }: HeadlineProps): ReactNode {
-  const { isLargeText } = useTheme();
+  const isStacked = useIsRowStacked();
   const isEnglish = useLanguage() === 'en';
   const cardWidth = useCardContentWidth();
-  const hasCenser = !isLargeText && cardWidth >= MIN_WIDTH_WITH_CENSER;
+  const hasCenser = !isStacked && cardWidth >= MIN_WIDTH_WITH_CENSER;
   const textWidth = hasCenser ? cardWidth - CENSER_SIZE : cardWidth;
   return (
     <View style={styles.row}>

@@ -20,13 +20,16 @@ interface SubjectPickerProps {
 
 const SUBJECT_FILTERS: SubjectFilter[] = ['all', ...SUBJECTS];
 const GAP = 8;
+/** At text scale 1. Gives each column room for four Chinese characters. */
+const MIN_FOUR_COLUMN_WIDTH = 328;
 
 /** In large text the choices would push the list off the screen, so they open from a button. */
 export function SubjectPicker({ value, onChange }: SubjectPickerProps): ReactNode {
   const strings = useStrings(glossaryStrings);
-  const { colors, borderWidth, isLargeText } = useTheme();
-  const maxColumnCount = isLargeText ? 3 : 4;
-  const minWidth = Math.floor((useContentWidth() + GAP) / maxColumnCount) - GAP;
+  const { colors, borderWidth, isLargeText, textScale } = useTheme();
+  const contentWidth = useContentWidth();
+  const maxColumnCount = contentWidth >= MIN_FOUR_COLUMN_WIDTH * textScale ? 4 : 3;
+  const minWidth = Math.floor((contentWidth + GAP) / maxColumnCount) - GAP;
   const [isExpanded, setIsExpanded] = useState(false);
 
   if (isLargeText && !isExpanded) {
