@@ -1,4 +1,4 @@
-import { estimateEmWidth } from '../theme/typography';
+import { estimateEmWidth } from '../theme/textWidth';
 
 const NO_BREAK_SPACE = '\u00A0';
 const WORD_JOINER = '\u2060';

@@ -1,3 +1,5 @@
+import { estimateEmWidth } from './textWidth';
+
 export type TextSize = 'S' | 'M' | 'L';
 
 export const SERIF_FONT_FAMILY = 'NotoSerifTC-Bold';
@@ -59,11 +61,6 @@ export function getFontStyle(
     return { fontSize, lineHeight, fontFamily: SERIF_FONT_FAMILY, fontWeight: '400' };
   }
   return { fontSize, lineHeight, fontWeight: isBold || face === 'bold' ? '700' : '400' };
-}
-
-/** Returns an upper estimate of the width of `text` on one line, in multiples of its font size. */
-export function estimateEmWidth(text: string): number {
-  return [...text].reduce((width, character) => width + (character > '\u2E7F' ? 1 : 0.62), 0);
 }
 
 /** Returns the largest font size at which `text` stays on one line within `width`. */

@@ -1,5 +1,6 @@
 import type { Language } from '../../domain/language';
-import { estimateEmWidth, getFontSize } from '../../theme/typography';
+import { estimateEmWidth } from '../../theme/textWidth';
+import { getFontSize } from '../../theme/typography';
 
 export const CHIP_GAP = 6;
 

@@ -1,25 +1,13 @@
 // A widget cannot measure text, so the layouts choose their lines from these estimates.
+import { estimateEmWidth } from '../../theme/textWidth';
 
 export const MIN_FONT_SIZE = 18;
 
 /** Below this ratio, Android clips the bottom of a line. */
 const LINE_HEIGHT_RATIO = 4 / 3;
 
-/** Upper estimates for bold Latin system fonts, in em. Any other character is 1 em wide. */
-const CHARACTER_WIDTHS: [pattern: RegExp, emWidth: number][] = [
-  [/[ijlI .,:'’·]/, 0.3],
-  [/[frt/-]/, 0.42],
-  [/[mwMW]/, 0.95],
-  [/[a-zü]/, 0.61],
-  [/\d/, 0.65],
-  [/[A-Z]/, 0.73],
-];
-
 function estimateTextWidth(text: string, fontSize: number): number {
-  const emWidths = [...text].map(
-    (character) => CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ?? 1,
-  );
-  return emWidths.reduce((sum, emWidth) => sum + emWidth, 0) * fontSize;
+  return estimateEmWidth(text, 'system') * fontSize;
 }
 
 export function fitsWidth(text: string, width: number, fontSize = MIN_FONT_SIZE): boolean {
