@@ -62,6 +62,8 @@ export interface PaperSet extends Record<Region, PaperId[]> {
 export interface Prayer {
   /** Set when the prayer names an occasion. Its date is then that event's next date. */
   eventId?: string;
+  /** Set when the rite belongs to a season. In any other lunar month, the date is a blank. */
+  lunarMonths?: number[];
   recipient: LocalizedText;
   /** The step at which it is said, counted from 1. */
   stepNumber: number;

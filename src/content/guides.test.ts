@@ -64,6 +64,7 @@ const guideSchema = type({
   prayers: type({
     recipient: text,
     'eventId?': type.enumerated(...WORSHIP_EVENTS.map(({ id }) => id)),
+    'lunarMonths?': '(1 <= number.integer <= 12)[]',
     stepNumber: 'number.integer > 0',
     text,
   })

@@ -8,10 +8,9 @@ import { useCardContentWidth } from './useContentWidth';
 import { useLanguage, useStrings } from './useLanguage';
 import { useTheme } from './useTheme';
 import type { Prayer } from '../content/guide';
+import { findPrayerDate } from '../content/prayerDate';
 import type { IsoDate } from '../domain/calendar/isoDate';
 import { toLunarDate } from '../domain/calendar/lunarDate';
-import { isSupportedDate } from '../domain/calendar/supportedRange';
-import { getWorshipEventById, listEventDates } from '../domain/worship/worshipEvents';
 import { dateFormats } from '../i18n/dates/dateFormats';
 import { preventLineBreak } from '../i18n/preventLineBreak';
 import { guideStrings } from '../i18n/strings/guide';
@@ -19,18 +18,15 @@ import { getFittingFontSize, getFontStyle } from '../theme/typography';
 
 interface PrayerCardProps {
   prayer: Prayer;
-  /** Outside the supported range, the lunar date is shown as a blank. */
+  /** The lunar date is shown as a blank when the prayer states none for this date. */
   date: IsoDate;
   /** Multiplies the size of the prayer's text. */
   magnification?: number;
 }
 
 const PLACEHOLDER = /(\{lunarDate\}|\[[^\]]+\])/;
-
-function findPrayerDate({ eventId }: Prayer, date: IsoDate): IsoDate | undefined {
-  if (!isSupportedDate(date)) return undefined;
-  return eventId ? listEventDates(getWorshipEventById(eventId), date, 1)[0] : date;
-}
+/** Keeping a longer segment on one line would leave the previous line half empty. */
+const MAX_UNBROKEN_SEGMENT_LENGTH = 4;
 
 /** A prayer under its recipient, with the lunar date filled in and the blanks highlighted. */
 export function PrayerCard({ prayer, date, magnification = 1.1 }: PrayerCardProps): ReactNode {
@@ -55,7 +51,9 @@ export function PrayerCard({ prayer, date, magnification = 1.1 }: PrayerCardProp
 
   function renderSegment(segment: string, index: number): ReactNode {
     if (segment.startsWith('[')) return renderBlank(segment.slice(1, -1), index);
-    if (segment !== '{lunarDate}') return preventLineBreak(segment);
+    if (segment !== '{lunarDate}') {
+      return segment.length <= MAX_UNBROKEN_SEGMENT_LENGTH ? preventLineBreak(segment) : segment;
+    }
     if (prayerDate === undefined) return renderBlank(strings.lunarDateBlank, index);
     const lunarDate = toLunarDate(prayerDate);
     return (

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import type { Prayer } from '../../content/guide';
+import { findPrayerDate } from '../../content/prayerDate';
 import type { IsoDate } from '../../domain/calendar/isoDate';
-import { isSupportedDate } from '../../domain/calendar/supportedRange';
 import { dateFormats } from '../../i18n/dates/dateFormats';
 import { guideStrings } from '../../i18n/strings/guide';
 import { speechStrings } from '../../i18n/strings/speech';
@@ -20,10 +20,11 @@ export function PrayersSection({ prayers, date }: PrayersSectionProps): ReactNod
   const strings = useStrings(guideStrings);
   const { joinSentences } = useStrings(speechStrings);
   const format = useStrings(dateFormats);
-  const dateHints =
-    isSupportedDate(date) && prayers.some((prayer) => prayer.eventId === undefined)
-      ? [strings.formatPrayerDateHint(format.formatMonthDay(date))]
-      : [];
+  const dateHints = prayers.some(
+    (prayer) => prayer.eventId === undefined && findPrayerDate(prayer, date),
+  )
+    ? [strings.formatPrayerDateHint(format.formatMonthDay(date))]
+    : [];
   return (
     <>
       <SectionTitle text={strings.prayersTitle} />
