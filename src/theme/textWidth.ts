@@ -1,8 +1,7 @@
-/** In em: upper estimates for the bold system fonts and for the serif font. */
-interface CharacterWidth {
-  system: number;
-  serif: number;
-}
+export type FontName = 'system' | 'serif';
+
+/** In em: upper estimates for the bold weight of each font. */
+type CharacterWidth = Record<FontName, number>;
 
 const FULL_WIDTH: CharacterWidth = { system: 1, serif: 1 };
 
@@ -29,6 +28,6 @@ function getCharacterWidth(character: string): CharacterWidth {
  * Returns an upper estimate of the width of `text` on one line, in multiples of its font size.
  * `font` defaults to the serif, whose letters are the wider.
  */
-export function estimateEmWidth(text: string, font: keyof CharacterWidth = 'serif'): number {
+export function estimateEmWidth(text: string, font: FontName = 'serif'): number {
   return [...text].reduce((width, character) => width + getCharacterWidth(character)[font], 0);
 }

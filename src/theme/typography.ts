@@ -1,4 +1,4 @@
-import { estimateEmWidth } from './textWidth';
+import { estimateEmWidth, type FontName } from './textWidth';
 
 export type TextSize = 'S' | 'M' | 'L';
 
@@ -64,15 +64,15 @@ export function getFontStyle(
 }
 
 /** Returns the largest font size at which `text` stays on one line within `width`. */
-export function getLineFittingFontSize(text: string, width: number): number {
-  return width / estimateEmWidth(text);
+export function getLineFittingFontSize(text: string, width: number, font?: FontName): number {
+  return width / estimateEmWidth(text, font);
 }
 
 /** A run of Latin characters, or a whole text short enough to be a Chinese term or date. */
 const UNBREAKABLE_TEXT = /^[^ ]{1,6}$|[!-,.-~’ü]+/g;
 
 /** Returns the largest font size at which no word or short term of `text` breaks within `width`. */
-export function getFittingFontSize(text: string, width: number): number {
+export function getFittingFontSize(text: string, width: number, font?: FontName): number {
   const words = text.match(UNBREAKABLE_TEXT) ?? [];
-  return Math.min(...words.map((word) => getLineFittingFontSize(word, width)));
+  return Math.min(...words.map((word) => getLineFittingFontSize(word, width, font)));
 }

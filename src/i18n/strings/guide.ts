@@ -22,7 +22,7 @@ export const guideStrings = defineTranslations(
     startSteps: '一步一步拜',
     papersTitle: '金紙',
     regionLabel: '地區',
-    burningOrder: { only: '只燒這種', first: '先燒', middle: '再燒', last: '最後' },
+    burningOrder: { only: '燒這種', first: '先燒', middle: '再燒', last: '最後' },
     prayersTitle: '可以這樣說',
     anyLanguage: '台語、客語、國語，什麼話都可以，用自己的話講就好。',
     formatPrayerDate: (lunarMonth: string, lunarDay: string) => `農曆${lunarMonth}${lunarDay}`,
@@ -62,7 +62,7 @@ export const guideStrings = defineTranslations(
     startSteps: 'Guide me step by step',
     papersTitle: 'Joss paper',
     regionLabel: 'Region',
-    burningOrder: { only: 'Only this', first: 'Burn first', middle: 'Then', last: 'Last' },
+    burningOrder: { only: 'Burn this', first: 'Burn first', middle: 'Then', last: 'Last' },
     prayersTitle: 'What to say',
     anyLanguage: 'Any language will do, and so will your own words.',
     formatPrayerDate: (lunarMonth, lunarDay) =>

@@ -1,5 +1,5 @@
-import Ban from 'lucide-react-native/icons/ban';
 import Building from 'lucide-react-native/icons/building';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FireExtinguisher from 'lucide-react-native/icons/fire-extinguisher';
 import Play from 'lucide-react-native/icons/play';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -99,7 +99,7 @@ export function GuideScreen({ navigation, route }: StackScreenProps<'Guide'>): R
           <PrayersSection prayers={guide.prayers} date={date} />
           <AdviceSection
             title={strings.taboosTitle}
-            icon={Ban}
+            icon={CircleAlert}
             sentences={localizeTexts(guide.taboos)}
           />
           <OfferingChecklist guideId={guideId} />

@@ -30,10 +30,11 @@ const ICON_INDENT = 32;
 const TABLE_FRONT = 'M14 0h292v24h-12q0-15-16-15h-92q-12 0-26 7-14-7-26-7H42q-16 0-16 15H14z';
 
 const MAX_LABEL_FONT_SIZE = 18;
+const MIN_LEGIBLE_FONT_SIZE = 14;
 
 /**
  * Draws an offering table as the worshipper sees it. The labels cannot grow beyond their cells,
- * so at a large text size the text alternative is shown too.
+ * so the text alternative is shown too at a large text size, and when a label is too small to read.
  */
 export function TableDiagram({ table }: { table: OfferingTable }): ReactNode {
   const language = useLanguage();
@@ -49,7 +50,9 @@ export function TableDiagram({ table }: { table: OfferingTable }): ReactNode {
   const getMaxFontSize = (row: TableItem[]): number =>
     Math.min(
       MAX_LABEL_FONT_SIZE,
-      ...row.map(({ label }) => getFittingFontSize(label[language], getCellWidth(row) - 4)),
+      ...row.map(({ label }) =>
+        getFittingFontSize(label[language], getCellWidth(row) - 4, 'system'),
+      ),
     );
 
   function getRowName(rowIndex: number): string {
@@ -63,6 +66,7 @@ export function TableDiagram({ table }: { table: OfferingTable }): ReactNode {
     return strings.formatLabelledText(getRowName(rowIndex), joinItems(items));
   }
 
+  const hasSmallLabel = rows.some((row) => getMaxFontSize(row) < MIN_LEGIBLE_FONT_SIZE);
   const itemTextRows = rows.map((row) => row.map((item) => formatTableItem(item, language)));
   const rowDescriptions = itemTextRows.map(describeRow);
   return (
@@ -104,7 +108,7 @@ export function TableDiagram({ table }: { table: OfferingTable }): ReactNode {
           <CardText text={strings.standHere} indent={ICON_INDENT} color="textSecondary" isBold />
         </View>
       </View>
-      {isLargeText && (
+      {(isLargeText || hasSmallLabel) && (
         <View aria-hidden style={styles.card}>
           {itemTextRows.map((items, rowIndex) => (
             <CardText key={rowIndex} text={describeRow(items.map(preventLineBreak), rowIndex)} />

@@ -58,11 +58,12 @@ export const TABLE_ITEM_SHAPES: Record<TableItemKind, TableItemShape> = {
   water: { line: 'M12 8l3 36h18l3-36z', cream: 'M15.5 20q4-3 8.5 0t8.5 0L31 42H17z' },
   drinks: { cream: 'M12 3h6v8l5 7v27H7V18l5-7z', gold: 'M27 21l2-3h12l2 3v24H27z', cut: 'M7 25h16M7 35h16M27 25h16M27 40h16' },
   chopsticks: { cream: 'M33 2l4 2-24 42-2-1z', gold: 'M41 6l4 3-26 37-2-1zM12 33l17 5-1 4-17-5z' },
+  // Left to right: chicken, pork and fish, as the guides' steps lay them out.
   meat: {
-    line: 'M24 21v-7',
-    cream: `M13 36c-2-9 2-16 11-16s13 7 11 16zM3 36V23q4-3 9 0v13zM41 36c-6-5-6-13 0-19l-4-6h9l-3 6c5 6 5 14 0 19z${createCircles(4, [24, 11])}`,
-    gold: `${PLATE}M27 9l5 2-5 2z`,
-    cut: 'M3 27h9M3 31h9M18 27q1 5 4 5M30 27q-1 5-4 5M42 31v.1',
+    line: 'M9 23v-7',
+    cream: `M2 36c-1-8 2-14 7-14s8 6 7 14zM17 36V22q8-4 16 0v14zM41 36c-6-5-6-13 0-19l-4-6h9l-3 6c5 6 5 14 0 19z${createCircles(3.8, [9, 13])}`,
+    gold: `${PLATE}M12 11l5 2-5 2zM17 18q8-4 16 0v5q-8-4-16 0z`,
+    cut: 'M17 27q8-3 16 0M17 32q8-3 16 0M6 28q1 4 5 4M9 12.5v.1M42 31v.1',
   },
   chicken: {
     cream: `M9 36c-3-5-2-11 1-16h5c5-5 17-5 22 2l7-4c1 8-1 14-6 18z${createCircles(5, [12, 15])}`,
