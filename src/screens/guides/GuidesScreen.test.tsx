@@ -25,10 +25,10 @@ test('an upcoming guide opens with the date of its rite', async () => {
   expect(screen.getAllByText('農曆十二月廿九', IGNORE_WORD_JOINERS)).toHaveLength(3);
 });
 
-test('an upcoming guide names its event when the title does not', async () => {
+test('an upcoming guide is titled with its event when its own title does not name it', async () => {
   await openLibrary('2027-04-09');
 
-  expect(screen.getByRole('button', { name: '神明生，4月9日・上帝公生，今天' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: '上帝公生，4月9日・神明生，今天' })).toBeOnTheScreen();
 });
 
 test('an everyday word finds its guide', async () => {
