@@ -15,7 +15,7 @@ interface ActivityCardProps {
   onShowAll: () => void;
 }
 
-/** The common activities, below the chosen one when that is not among them. */
+/** The common activities. Any other chosen one follows the button that lists them all. */
 export function ActivityCard({ activityId, onChange, onShowAll }: ActivityCardProps): ReactNode {
   const language = useLanguage();
   const strings = useStrings(dateSearchStrings).activity;
@@ -32,9 +32,6 @@ export function ActivityCard({ activityId, onChange, onShowAll }: ActivityCardPr
       <Text role="heading" isBold>
         {strings.title}
       </Text>
-      {!COMMON_ACTIVITY_IDS.includes(activityId) && (
-        <ChoiceGrid width={cardWidth} choices={[createChoice(activityId)]} />
-      )}
       <ChoiceGrid
         width={cardWidth}
         choices={[
@@ -42,6 +39,9 @@ export function ActivityCard({ activityId, onChange, onShowAll }: ActivityCardPr
           { title: strings.more, detail: strings.moreDetail, role: 'button', onPress: onShowAll },
         ]}
       />
+      {!COMMON_ACTIVITY_IDS.includes(activityId) && (
+        <ChoiceGrid width={cardWidth} choices={[createChoice(activityId)]} />
+      )}
     </Card>
   );
 }

@@ -46,7 +46,6 @@ export function DateEntryView(props: DateEntryViewProps): ReactNode {
         </Card>
         {date && (
           <Note
-            tone="accent"
             text={`${formatFullDate(date, language)}\n${format.formatLabelledLunarDate(toLunarDate(date))}`}
           />
         )}

@@ -345,3 +345,12 @@ describe('a search without results', () => {
     expect(screen.getByRole('button', { name: '找好日子' })).toBeOnTheScreen();
   });
 });
+
+test('a result names the major festival on its day', async () => {
+  await openSearch();
+  await enterSearchRange('2027-04-05', '2027-04-05');
+
+  await pressControl('找好日子');
+
+  expect(screen.getByText('清明')).toBeOnTheScreen();
+});

@@ -83,9 +83,7 @@ export function SearchAnimalsScreen(props: StackScreenProps<'SearchAnimals'>): R
       <ListBody
         header={
           <>
-            {route.params.activityId === 'wedding' && (
-              <Note text={strings.weddingHint} tone="accent" />
-            )}
+            {route.params.activityId === 'wedding' && <Note text={strings.weddingHint} />}
             <Card style={styles.card}>
               <Text isBold>{strings.prompt}</Text>
               <ChoiceGrid

@@ -31,7 +31,7 @@ export function composeShareText({ form, results, today, language }: ShareInput)
     const lunarDate = dateFormats[language].formatLabelledLunarDate(day);
     return [
       formatFullDate(gregorianDate, language),
-      joinFacts([lunarDate, texts.officer, texts.clash, texts.direction]),
+      joinFacts([lunarDate, ...texts.festivals, texts.officer, texts.clash, texts.direction]),
       `${strings.hours} ${joinItems(texts.hours)}`,
       ...texts.flags.map((flag) => `${strings.caution} ${flag}`),
     ];

@@ -1,5 +1,6 @@
 import { getActivityNames } from './activityChoices';
 import type { SearchForm } from './searchForm';
+import { getEventText } from '../../content/events';
 import { getTermText } from '../../content/terms';
 import type { ActivityId } from '../../domain/almanac/activityIds';
 import type { AlmanacDay } from '../../domain/almanac/almanacDay';
@@ -8,12 +9,15 @@ import type { SearchRange } from '../../domain/almanac/searchRange';
 import { BRANCHES } from '../../domain/calendar/ganzhi';
 import { getDateParts, type IsoDate } from '../../domain/calendar/isoDate';
 import type { Language } from '../../domain/language';
+import { getWorshipEvents } from '../../domain/worship/worshipEvents';
 import { dateFormats } from '../../i18n/dates/dateFormats';
 import { almanacStrings } from '../../i18n/strings/almanac';
 import { commonStrings } from '../../i18n/strings/common';
 import { dateSearchStrings } from '../../i18n/strings/dateSearch';
 
 interface ResultTexts {
+  /** The major festivals on the day, such as 清明, which a family may prefer to keep free. */
+  festivals: string[];
   officer: string;
   clash: string;
   direction: string;
@@ -79,7 +83,10 @@ export function describeResult(
   const { results } = dateSearchStrings[language];
   const almanac = almanacStrings[language];
   return {
-    officer: results.formatOfficer(getTermText(day.dayOfficer, language).label),
+    festivals: getWorshipEvents(day.gregorianDate)
+      .filter(({ kind, tier }) => kind === 'festival' && tier === 'major')
+      .map(({ id }) => getEventText(id, language).shortName),
+    officer: almanac.formatOfficer(getTermText(day.dayOfficer, language).label),
     clash: almanac.formatClash(day.clashAnimal),
     direction: almanac.formatClashDirection(day.clashDirection),
     hours: day.hours.flatMap(({ auspicious }, branchIndex) => {

@@ -44,7 +44,7 @@ export function DayFactsCard({ day }: { day: AlmanacDay }): ReactNode {
       title: almanac.formatClashDirection(day.clashDirection),
       gloss: strings.formatDirectionGloss(almanac.directions[day.clashDirection]),
     },
-    { termId: day.dayOfficer, title: officer.label, gloss: officer.gloss },
+    { termId: day.dayOfficer, title: almanac.formatOfficer(officer.label), gloss: officer.gloss },
   ];
 
   return (
