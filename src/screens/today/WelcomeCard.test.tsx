@@ -86,6 +86,17 @@ test('a refused permission is explained', async () => {
   expect(await screen.findByText('手機沒有開通知')).toBeOnTheScreen();
 });
 
+test('a reminder is not confirmed while the permission is denied', async () => {
+  const services = createFakeServices({ now: '2027-01-23T10:00+08:00' });
+  services.notifications.promptAnswer = 'denied';
+  await launchApp(services);
+
+  await pressControl(REMINDER, 'switch');
+  await screen.findByText('手機沒有開通知');
+
+  expect(screen.queryByText(/^提醒設在/)).toBeNull();
+});
+
 test('an existing reminder shows as on', async () => {
   await renderAppWithRule(STORED_RULE);
 

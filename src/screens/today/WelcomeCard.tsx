@@ -9,6 +9,7 @@ import { WelcomeOption } from './WelcomeOption';
 import { dateFormats } from '../../i18n/dates/dateFormats';
 import { reminderTimingStrings } from '../../i18n/strings/reminderTiming';
 import { welcomeStrings } from '../../i18n/strings/welcome';
+import { useNotificationProblem } from '../../store/useNotificationProblem';
 import { useSetting, useUpdateSettings } from '../../store/useSettings';
 import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
@@ -25,11 +26,12 @@ export function WelcomeCard(): ReactNode {
   const hasLargerText = useSetting('textSize') === 'L';
   const updateSettings = useUpdateSettings();
   const { enabledRule, setEnabled } = useFirst15Reminder();
+  const notificationProblem = useNotificationProblem();
   if (isDismissed) return null;
 
+  const confirmedRule = notificationProblem === null ? enabledRule : undefined;
   return (
     <>
-      {enabledRule && <NotificationPermissionBanner />}
       <Card style={styles.card}>
         <View style={styles.titleRow}>
           <Text role="heading" isBold maxFontSize={28} style={styles.title}>
@@ -56,14 +58,14 @@ export function WelcomeCard(): ReactNode {
             onChange={setEnabled}
           />
         </View>
-        {(hasLargerText || enabledRule) && (
+        {(hasLargerText || confirmedRule) && (
           <View style={styles.confirmations}>
             {hasLargerText && <Text>{strings.largerTextConfirmation}</Text>}
-            {enabledRule && (
+            {confirmedRule && (
               <Text>
                 {strings.formatReminderConfirmation(
-                  formatDaysAhead(enabledRule.daysAhead),
-                  formatTime(enabledRule.time),
+                  formatDaysAhead(confirmedRule.daysAhead),
+                  formatTime(confirmedRule.time),
                 )}
               </Text>
             )}
@@ -73,6 +75,7 @@ export function WelcomeCard(): ReactNode {
           </View>
         )}
       </Card>
+      {enabledRule && <NotificationPermissionBanner />}
     </>
   );
 }
