@@ -8,11 +8,15 @@ import { Censer } from '../../ui/Censer';
 import { useStrings } from '../../ui/useLanguage';
 import { useTheme } from '../../ui/useTheme';
 
+/** The fire-safety advice comes first, so that it is visible without scrolling. */
 export function FinishedView(): ReactNode {
   const strings = useStrings(guideStepsStrings);
   const { isLargeText } = useTheme();
   return (
     <>
+      <Card>
+        <CardText text={strings.finishedAdvice} variant="rowTitle" />
+      </Card>
       <Card tone="primary" style={styles.card}>
         {!isLargeText && <Censer size={144} />}
         <CardText
@@ -23,9 +27,6 @@ export function FinishedView(): ReactNode {
           isCentered
         />
         <CardText text={strings.finishedWish} variant="sectionTitle" color="secondary" isCentered />
-      </Card>
-      <Card>
-        <CardText text={strings.finishedAdvice} variant="rowTitle" />
       </Card>
     </>
   );

@@ -7,13 +7,13 @@ import type { IsoDate } from '../../domain/calendar/isoDate';
 import { guideStrings } from '../../i18n/strings/guide';
 import { guideStepsStrings } from '../../i18n/strings/guideSteps';
 import { RADIUS } from '../../theme/metrics';
-import { getFittingFontSize, getFontStyle } from '../../theme/typography';
+import { getFittingFontSize, getFontStyle, getLineFittingFontSize } from '../../theme/typography';
 import { Card } from '../../ui/Card';
 import { CardText } from '../../ui/CardText';
 import { PrayerCard } from '../../ui/PrayerCard';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Text } from '../../ui/Text';
-import { useContentWidth } from '../../ui/useContentWidth';
+import { useCardContentWidth, useContentWidth } from '../../ui/useContentWidth';
 import { useLanguage, useStrings } from '../../ui/useLanguage';
 import { useTheme } from '../../ui/useTheme';
 
@@ -34,6 +34,8 @@ export function StepView({ guide, stepIndex, date }: StepViewProps): ReactNode {
   const { colors, textScale } = useTheme();
   const { title, detail } = getItemAt(guide.steps, stepIndex);
   const prayers = guide.prayers.filter(({ stepNumber }) => stepNumber === stepIndex + 1);
+  const cardWidth = useCardContentWidth();
+  const progressText = strings.formatProgress(stepIndex + 1, guide.steps.length);
   const magnification = Math.max(MIN_TEXT_SCALE / textScale, 1.2);
   const detailStyle = getFontStyle('body', textScale * magnification, {
     maxFontSize: getFittingFontSize(detail[language], useContentWidth() - 8),
@@ -53,8 +55,12 @@ export function StepView({ guide, stepIndex, date }: StepViewProps): ReactNode {
             />
           ))}
         </View>
-        <Text color="secondary" isBold>
-          {strings.formatProgress(stepIndex + 1, guide.steps.length)}
+        <Text
+          color="secondary"
+          isBold
+          maxFontSize={getLineFittingFontSize(progressText, cardWidth)}
+        >
+          {progressText}
         </Text>
         <CardText
           text={title[language]}
