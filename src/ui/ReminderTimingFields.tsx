@@ -7,6 +7,7 @@ import { IconButton } from './IconButton';
 import { SegmentedControl } from './SegmentedControl';
 import { Text } from './Text';
 import { useStrings } from './useLanguage';
+import { useTheme } from './useTheme';
 import { useTone } from './useTone';
 import { addMinutes, getTimeParts } from '../domain/calendar/localTime';
 import { MAX_DAYS_AHEAD, type ReminderTiming } from '../domain/reminders/reminderRule';
@@ -14,6 +15,8 @@ import { dateFormats } from '../i18n/dates/dateFormats';
 import { reminderTimingStrings } from '../i18n/strings/reminderTiming';
 import { useServices } from '../store/appContext';
 import { RADIUS } from '../theme/metrics';
+import { estimateEmWidth } from '../theme/textWidth';
+import { getFontSize } from '../theme/typography';
 
 const DAY_PERIOD_TIMES = { morning: '08:00', afternoon: '14:00', evening: '19:00' };
 const MINUTE_STEP = 5;
@@ -62,6 +65,11 @@ export function ReminderTimingFields(props: ReminderTimingFieldsProps): ReactNod
   const strings = useStrings(reminderTimingStrings);
   const { formatTime } = useStrings(dateFormats);
   const { accessibility } = useServices();
+  const { textScale } = useTheme();
+  const { hour, minute } = getTimeParts(time);
+  // The width of the longest value, so that a step never moves the buttons.
+  const valueWidth =
+    estimateEmWidth(strings.formatMinute(55), 'system') * getFontSize('body', textScale);
 
   function changeDaysAhead(dayCount: number): void {
     accessibility.announceText(strings.formatDaysAhead(dayCount));
@@ -103,13 +111,17 @@ export function ReminderTimingFields(props: ReminderTimingFieldsProps): ReactNod
           {...strings.hourStepper}
           onStep={(step) => changeTime(addMinutes(time, step * 60))}
         >
-          <Text isBold>{strings.hour}</Text>
+          <Text isBold isCentered style={{ minWidth: valueWidth }}>
+            {strings.formatHour(hour)}
+          </Text>
         </Stepper>
         <Stepper
           {...strings.minuteStepper}
           onStep={(step) => changeTime(addMinutes(time, step * MINUTE_STEP))}
         >
-          <Text isBold>{strings.minute}</Text>
+          <Text isBold isCentered style={{ minWidth: valueWidth }}>
+            {strings.formatMinute(minute)}
+          </Text>
         </Stepper>
       </View>
     </View>
@@ -123,7 +135,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: 4,
     padding: 4,
     borderRadius: RADIUS.round,
   },

@@ -16,7 +16,7 @@ interface SegmentedControlProps<Value extends string> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A single choice among a few options. The segments wrap when their text does not fit. */
+/** A single choice among a few options. Each segment has its own fill, so wrapped ones stay distinct. */
 export function SegmentedControl<Value extends string>(
   props: SegmentedControlProps<Value>,
 ): ReactNode {
@@ -24,7 +24,7 @@ export function SegmentedControl<Value extends string>(
   const { colors } = useTheme();
   const { tintStyle } = useTone('ink');
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, tintStyle, style]}>
+    <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
       {(Object.keys(options) as Value[]).map((optionValue) => {
         const isSelected = optionValue === value;
         return (
@@ -34,7 +34,11 @@ export function SegmentedControl<Value extends string>(
             label={options[optionValue]}
             aria-checked={isSelected}
             onPress={() => onChange(optionValue)}
-            style={[styles.segment, isSelected && { backgroundColor: colors.accent }]}
+            style={[
+              styles.segment,
+              tintStyle,
+              isSelected && { backgroundColor: colors.accent, borderColor: colors.accent },
+            ]}
           >
             <Text color={isSelected ? 'onAccent' : 'text'} isBold isCentered>
               {options[optionValue]}
@@ -47,11 +51,11 @@ export function SegmentedControl<Value extends string>(
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', borderRadius: RADIUS.button },
+  group: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', gap: 4 },
   segment: {
     flexGrow: 1,
     maxWidth: '100%',
-    paddingHorizontal: 8,
+    paddingHorizontal: 5,
     paddingVertical: 6,
     borderRadius: RADIUS.chip,
   },

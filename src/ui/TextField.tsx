@@ -19,19 +19,20 @@ const MULTILINE_HEIGHT_EM = 9;
 
 export function TextField(props: TextFieldProps): ReactNode {
   const { label, isInvalid = false, leading, trailing, ...inputProps } = props;
-  const { colors, textScale } = useTheme();
+  const { colors, textScale, isHighContrast } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const isPlaceholderShown = !inputProps.value && inputProps.placeholder !== undefined;
   const { fontSize } = getFontStyle('body', textScale, {
     maxFontSize: isPlaceholderShown ? MAX_PLACEHOLDER_FONT_SIZE : undefined,
   });
-  const validBorderColor = isFocused ? colors.text : colors.controlOutline;
+  const validBorderColor = isFocused || isHighContrast ? colors.text : colors.controlOutline;
   return (
     <View
       style={[
         styles.field,
         {
           backgroundColor: colors.surface,
+          borderWidth: isHighContrast ? 2 : 1.5,
           borderColor: isInvalid ? colors.accent : validBorderColor,
         },
       ]}
@@ -41,7 +42,7 @@ export function TextField(props: TextFieldProps): ReactNode {
         {...inputProps}
         aria-label={label}
         allowFontScaling={false}
-        placeholderTextColor={colors.textSecondary}
+        placeholderTextColor={colors.textPlaceholder}
         cursorColor={colors.accent}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
@@ -60,7 +61,6 @@ const styles = StyleSheet.create({
   field: {
     flexDirection: 'row',
     alignItems: 'center',
-    borderWidth: 1.5,
     borderRadius: RADIUS.button,
   },
   leading: { paddingLeft: 12 },

@@ -9,7 +9,7 @@ export const guideNoteStrings = defineTranslations(
     placeholder: '例如：阿嬤都多拜一碗麵線',
     deletionHint: '把字全部清掉再儲存，就會刪除。',
     formatLength: (length: number, maxLength: number) => `${length} / ${maxLength} 字`,
-    formatTooLong: (excessLength: number) => `多了 ${excessLength} 個字，請刪短一點再儲存。`,
+    formatTooLong: (excessLength: number) => `請刪掉 ${excessLength} 個字`,
   },
   {
     title: "Our family's way",
@@ -20,6 +20,6 @@ export const guideNoteStrings = defineTranslations(
     placeholder: 'Grandma always adds noodles',
     deletionHint: 'To delete the note, clear the text and save.',
     formatLength: (length, maxLength) => `${length} / ${maxLength}`,
-    formatTooLong: (excessLength) => `Too long by ${excessLength}. Shorten the note, then save.`,
+    formatTooLong: (excessLength) => `Too long by ${excessLength}`,
   },
 );

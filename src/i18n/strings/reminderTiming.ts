@@ -7,9 +7,9 @@ export const reminderTimingStrings = defineTranslations(
     dayStepper: { decrementLabel: '少提前一天', incrementLabel: '多提前一天' },
     timeTitle: '幾點提醒？',
     dayPeriods: { morning: '早上', afternoon: '下午', evening: '晚上' },
-    hour: '時',
+    formatHour: (hour: number) => `${hour > 12 ? hour - 12 : hour} 點`,
     hourStepper: { decrementLabel: '早一小時', incrementLabel: '晚一小時' },
-    minute: '分',
+    formatMinute: (minute: number) => `${minute} 分`,
     minuteStepper: { decrementLabel: '早五分鐘', incrementLabel: '晚五分鐘' },
   },
   {
@@ -19,9 +19,9 @@ export const reminderTimingStrings = defineTranslations(
     dayStepper: { decrementLabel: 'One day less ahead', incrementLabel: 'One day more ahead' },
     timeTitle: 'What time?',
     dayPeriods: { morning: 'Morning', afternoon: 'Afternoon', evening: 'Evening' },
-    hour: 'Hour',
+    formatHour: (hour) => `${hour % 12 || 12} ${hour < 12 ? 'am' : 'pm'}`,
     hourStepper: { decrementLabel: 'An hour earlier', incrementLabel: 'An hour later' },
-    minute: 'Min',
+    formatMinute: (minute) => `${minute} min`,
     minuteStepper: { decrementLabel: 'Five minutes earlier', incrementLabel: 'Five minutes later' },
   },
 );
