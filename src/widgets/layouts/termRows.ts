@@ -36,6 +36,8 @@ function createBadge(
   diameter: number,
 ): BoxNode {
   const { fill, content } = BADGE_COLORS[list];
+  // The corners of a glyph at MIN_FONT_SIZE would leave a smaller circle.
+  const isRound = diameter > MIN_TERM_ROW_HEIGHT;
   const badge = createLine(widgetFaceStrings[language].badges[list], {
     fontSize: Math.max(MIN_FONT_SIZE, Math.floor(diameter * 0.64)),
     color: colors[content],
@@ -47,9 +49,9 @@ function createBadge(
     height: diameter,
     isCentered: true,
     // A Chinese glyph sits below the middle of its line.
-    paddingBottom: language === 'zh-TW' && diameter > MIN_TERM_ROW_HEIGHT ? 2 : 0,
+    paddingBottom: language === 'zh-TW' && isRound ? 2 : 0,
     background: colors[fill],
-    cornerRadius: Math.floor(diameter / 2),
+    cornerRadius: isRound ? Math.floor(diameter / 2) : 5,
   };
 }
 
