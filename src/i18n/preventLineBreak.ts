@@ -17,3 +17,8 @@ export function preventLineBreak(text: string): string {
 export function keepFactsWhole(text: string): string {
   return text.includes('・') ? text.split('・').map(preventLineBreak).join('・') : text;
 }
+
+/** Keeps a number on the same line as the Chinese unit that follows it. */
+export function keepUnitsWithNumbers(text: string): string {
+  return text.replace(/\d ?[年月日天步樣]/g, preventLineBreak);
+}

@@ -11,7 +11,7 @@ import { useLanguage, useStrings } from './useLanguage';
 import { useTheme } from './useTheme';
 import type { Tone } from './useTone';
 import { commonStrings } from '../i18n/strings/common';
-import { getFittingFontSize } from '../theme/typography';
+import { getFittingFontSize, getFontSize } from '../theme/typography';
 
 interface ListRowProps {
   title: string;
@@ -30,14 +30,19 @@ interface ListRowProps {
 /** Both include the gap to the text. */
 const TRAILING_WIDTH = 34;
 const MAX_LEADING_WIDTH = 62;
+/** With less room beside `leading`, each title would shrink to a different size. */
+const MIN_TITLE_EM_WIDTH = 6;
 
 /** A tappable row of a ListCard. The pill moves below the text when they do not fit side by side. */
 export function ListRow(props: ListRowProps): ReactNode {
   const { title, onPress, subtitle, leading, leadingLabel, pill, isSecondary = false } = props;
   const { joinPhrases } = useStrings(commonStrings);
-  const { isLargeText } = useTheme();
+  const { isLargeText, textScale } = useTheme();
   const isCompactTitle = useLanguage() === 'en' || isSecondary;
-  const textWidth = useCardContentWidth() - TRAILING_WIDTH - (leading ? MAX_LEADING_WIDTH : 0);
+  const rowWidth = useCardContentWidth() - TRAILING_WIDTH;
+  const isLeadingAbove =
+    rowWidth - MAX_LEADING_WIDTH < MIN_TITLE_EM_WIDTH * getFontSize('rowTitle', textScale);
+  const textWidth = leading && !isLeadingAbove ? rowWidth - MAX_LEADING_WIDTH : rowWidth;
   const maxTitleFontSize = getFittingFontSize(title, textWidth);
   const phrases = [leadingLabel, title, subtitle, pill?.text].filter((text) => text !== undefined);
   return (
@@ -46,9 +51,10 @@ export function ListRow(props: ListRowProps): ReactNode {
       onPress={onPress}
       style={[styles.row, isLargeText && styles.largeTextRow]}
     >
-      {leading}
+      {!isLeadingAbove && leading}
       <View style={styles.content}>
         <View style={styles.texts}>
+          {isLeadingAbove && leading && <View style={styles.leadingAbove}>{leading}</View>}
           <Text
             variant={isCompactTitle ? 'body' : 'rowTitle'}
             isBold={!isSecondary}
@@ -84,5 +90,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 4,
   },
+  leadingAbove: { alignItems: 'flex-start', marginBottom: 4 },
   texts: { maxWidth: '100%' },
 });

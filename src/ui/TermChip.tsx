@@ -26,18 +26,19 @@ export function TermChip(props: TermChipProps): ReactNode {
   const { colors, borderWidth } = useTheme();
   const { tintStyle, contentColor } = useTone(tone);
   const { joinPhrases } = useStrings(commonStrings);
-  const titleVariant = useLanguage() === 'en' ? 'caption' : 'body';
+  const isEnglish = useLanguage() === 'en';
   return (
     <Pressable
       label={label ?? joinPhrases([title, gloss])}
       onPress={onPress}
       style={[
         styles.chip,
+        isEnglish && styles.englishChip,
         isOutlined ? { borderColor: colors.border, borderWidth } : tintStyle,
         style,
       ]}
     >
-      <Text variant={titleVariant} color={contentColor} isBold isCentered>
+      <Text variant={isEnglish ? 'caption' : 'body'} color={contentColor} isBold isCentered>
         {title}
       </Text>
       <Text variant="small" color="textSecondary" isCentered style={styles.gloss}>
@@ -54,5 +55,6 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
     borderRadius: RADIUS.chip,
   },
+  englishChip: { paddingHorizontal: 4 },
   gloss: { marginTop: -2 },
 });

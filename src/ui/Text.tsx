@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useTheme } from './useTheme';
-import { keepFactsWhole } from '../i18n/preventLineBreak';
+import { keepFactsWhole, keepUnitsWithNumbers } from '../i18n/preventLineBreak';
 import type { ColorName } from '../theme/colors';
 import { getFontStyle, type TextVariant } from '../theme/typography';
 
@@ -32,7 +32,7 @@ export function Text({
   function applyTypography(text: string): string {
     // The serif font draws a curly apostrophe at the width of a Chinese character.
     const fontText = fontStyle.fontFamily ? text.replaceAll('’', "'") : text;
-    return isLargeText ? keepFactsWhole(fontText) : fontText;
+    return isLargeText ? keepUnitsWithNumbers(keepFactsWhole(fontText)) : fontText;
   }
 
   return (

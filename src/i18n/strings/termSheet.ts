@@ -9,7 +9,7 @@ export const termSheetStrings = defineTranslations(
     formatClash: (day: string, animal: string, ages: number[]) =>
       `${day}沖屬${animal}的人，正沖虛歲 ${ages.join('、')} 歲。`,
     formatDirection: (day: string, direction: string) => `${day}煞${direction}方。`,
-    formatHours: (day: string, hours: string) => `${day}的吉時：${hours}。`,
+    formatHours: (day: string, hours: string[]) => [`${day}的吉時：`, ...hours].join('\n'),
     formatPosition: (day: string, position: string) => `${day}的位置：${position}。`,
     formatGanzhi: (day: string, year: string, ganzhiDay: string) =>
       `${day}是${year}的${ganzhiDay}。`,
@@ -25,7 +25,7 @@ export const termSheetStrings = defineTranslations(
     formatClash: (day, animal, ages) =>
       `${day} clashes with the ${animal}, most of all at nominal age ${ages.join(' or ')}.`,
     formatDirection: (day, direction) => `${day}: ${direction}.`,
-    formatHours: (day, hours) => `${day}’s good hours: ${hours}.`,
+    formatHours: (day, hours) => [`${day}’s good hours:`, ...hours].join('\n'),
     formatPosition: (day, position) => `${day}’s position: ${position}.`,
     formatGanzhi: (day, year, ganzhiDay) => `${day} is a ${ganzhiDay} in the ${year}.`,
     formatSolarTermStart: (date, time) =>

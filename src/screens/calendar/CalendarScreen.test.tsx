@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressControl, renderApp, swipeView, typeText } from '../../../test/support/renderApp';
+import { createStoredItems } from '../../../test/support/storedRecords';
 
 async function openCalendar(date = '2027-02-08') {
   await renderApp({ now: `${date}T10:00+08:00` });
@@ -17,6 +18,15 @@ describe('the month view', () => {
     await openCalendar();
 
     expect(screen.getAllByTestId('day-cell')).toHaveLength(28);
+  });
+
+  test('names a three-character event at size L', async () => {
+    const storedItems = createStoredItems({ settings: { textSize: 'L' } });
+    await renderApp({ now: '2027-02-08T10:00+08:00', storedItems });
+
+    await pressControl('月曆', 'tab');
+
+    expect(screen.getByRole('button', { name: /^2月14日，/ })).toHaveTextContent('14天公生');
   });
 
   test.each([

@@ -13,10 +13,8 @@ import { calendarStrings } from '../../i18n/strings/calendar';
 import { familyDateStrings } from '../../i18n/strings/familyDates';
 import { useToday } from '../../store/useDevice';
 import { estimateEmWidth } from '../../theme/textWidth';
-import { getFontSize } from '../../theme/typography';
 import { CAPTION_INSET, MonthCell, type CellCaption } from '../../ui/MonthCell';
 import { useLanguage, useStrings } from '../../ui/useLanguage';
-import { useTheme } from '../../ui/useTheme';
 
 interface DayCellProps {
   date: IsoDate;
@@ -25,12 +23,13 @@ interface DayCellProps {
   width: number;
 }
 
+const MIN_CAPTION_FONT_SIZE = 14;
+
 export function DayCell({ date, entries, width }: DayCellProps): ReactNode {
   const navigation = useNavigation();
   const language = useLanguage();
   const strings = useStrings(calendarStrings);
   const { formatNamedOccasion } = useStrings(familyDateStrings);
-  const { textScale } = useTheme();
   const isToday = useToday() === date;
 
   const solarTerm = findStartingSolarTerm(date);
@@ -43,7 +42,7 @@ export function DayCell({ date, entries, width }: DayCellProps): ReactNode {
   /** Returns a major event whose Chinese name fits, or else the solar term. */
   function findCaption(): CellCaption | undefined {
     const majorName = language === 'zh-TW' && events[0]?.tier === 'major' && eventNames[0];
-    const maxEmWidth = Math.max(2, (width - CAPTION_INSET) / getFontSize('small', textScale));
+    const maxEmWidth = Math.max(2, (width - CAPTION_INSET) / MIN_CAPTION_FONT_SIZE);
     if (majorName && estimateEmWidth(majorName) <= maxEmWidth) {
       return { text: majorName, color: 'accent' };
     }

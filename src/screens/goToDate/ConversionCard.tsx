@@ -45,6 +45,13 @@ export function ConversionCard({ date, inputSystem }: ConversionCardProps): Reac
     },
   };
 
+  const outputSystem = inputSystem === 'lunar' ? 'gregorian' : 'lunar';
+  // One limit for both dates keeps the typed one from outgrowing the converted one.
+  const maxFontSize = Math.max(
+    getLineFittingFontSize(texts[outputSystem].date, cardWidth),
+    MIN_DATE_FONT_SIZE,
+  );
+
   function renderDate(system: CalendarSystem): ReactNode {
     return (
       <View accessible aria-live="polite">
@@ -54,10 +61,7 @@ export function ConversionCard({ date, inputSystem }: ConversionCardProps): Reac
         <Text
           variant={system === inputSystem ? 'sectionTitle' : 'display'}
           color="onPrimary"
-          maxFontSize={Math.max(
-            getLineFittingFontSize(texts[system].date, cardWidth),
-            MIN_DATE_FONT_SIZE,
-          )}
+          maxFontSize={maxFontSize}
         >
           {texts[system].date}
         </Text>
@@ -67,7 +71,7 @@ export function ConversionCard({ date, inputSystem }: ConversionCardProps): Reac
 
   return (
     <Card tone="primary" style={{ gap: 12 }}>
-      {renderDate(inputSystem === 'lunar' ? 'gregorian' : 'lunar')}
+      {renderDate(outputSystem)}
       <Divider color="dividerOnPrimary" />
       {renderDate(inputSystem)}
     </Card>

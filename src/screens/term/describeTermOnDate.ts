@@ -6,9 +6,7 @@ import type { Language } from '../../domain/language';
 import { findWorshipDay, type WorshipPreferences } from '../../domain/worship/worshipDays';
 import { dateFormats } from '../../i18n/dates/dateFormats';
 import { formatSpiritPosition } from '../../i18n/formatSpiritPosition';
-import { preventLineBreak } from '../../i18n/preventLineBreak';
 import { almanacStrings } from '../../i18n/strings/almanac';
-import { commonStrings } from '../../i18n/strings/common';
 import { termSheetStrings } from '../../i18n/strings/termSheet';
 import type { Tone } from '../../ui/useTone';
 
@@ -43,9 +41,9 @@ function describeValue(
       return strings.formatDirection(dayName, almanac.directions[day.clashDirection]);
     case 'hours': {
       const clockTimes = day.hours.flatMap(({ auspicious }, branchIndex) =>
-        auspicious ? [preventLineBreak(format.formatDoubleHour(branchIndex))] : [],
+        auspicious ? [format.formatDoubleHour(branchIndex)] : [],
       );
-      return strings.formatHours(dayName, commonStrings[language].joinItems(clockTimes));
+      return strings.formatHours(dayName, clockTimes);
     }
     case 'ganzhi': {
       const yearName = almanac.formatYearName(day.ganzhiYear, day.yearAnimal);

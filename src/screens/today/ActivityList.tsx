@@ -30,6 +30,8 @@ interface ActivityListProps {
   isWorshipDay?: boolean;
 }
 
+const MAX_BADGE_SCALE = 1.5;
+
 const LIST_STYLES = {
   favourable: { tone: 'accent', collapsedRowCount: 2 },
   unfavourable: { tone: 'ink', collapsedRowCount: 1 },
@@ -95,7 +97,11 @@ export function ActivityList({ day, list, isWorshipDay = false }: ActivityListPr
         onPress={() => openTerm(list)}
         style={isBadgeAbove ? styles.badgeAbove : styles.badgeBeside}
       >
-        <RoundBadge character={getTermText(list, 'zh-TW').label} variant={tone} diameter={42} />
+        <RoundBadge
+          character={getTermText(list, 'zh-TW').label}
+          variant={tone}
+          diameter={isBadgeAbove ? 42 * Math.min(textScale, MAX_BADGE_SCALE) : 42}
+        />
         {language === 'en' && (
           <Text variant="small" isBold maxFontSize={isBadgeAbove ? undefined : 14}>
             {listName}

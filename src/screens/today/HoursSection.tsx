@@ -30,7 +30,7 @@ export function HoursSection({ day, isToday }: HoursSectionProps): ReactNode {
   const almanac = useStrings(almanacStrings);
   const { joinPhrases } = useStrings(commonStrings);
   const format = useStrings(dateFormats);
-  const { isLargeText } = useTheme();
+  const { textScale } = useTheme();
   const { tintStyle } = useTone('accent');
   const openTerm = useOpenTerm(day.gregorianDate);
   const currentBranch = useDevice((state) => (isToday ? findHourBranch(state.taiwanHour) : null));
@@ -75,7 +75,7 @@ export function HoursSection({ day, isToday }: HoursSectionProps): ReactNode {
                 <RoundBadge
                   character={almanac[ratingKey]}
                   variant={auspicious ? 'accent' : 'outlined'}
-                  diameter={isLargeText ? 40 : 32}
+                  diameter={Math.round(16 + 18 * textScale)}
                 />
               )}
             </Pressable>
